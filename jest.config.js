@@ -1,0 +1,3 @@
+module.exports = {
+  projects: ['<rootDir>/__tests__/app', '<rootDir>/__tests__/server'],
+};

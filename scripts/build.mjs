@@ -1,0 +1,2 @@
+await import('./build-server.mjs');
+await import('./build-web.mjs');

@@ -1,0 +1,10 @@
+// Runs before anything is installed, so it may import no package.
+import { isInstalled, markInstalled } from './lib/installStamp.mjs';
+import { exitOnFailure, runNpm } from './lib/run.mjs';
+
+if (!isInstalled()) {
+  console.log('Installing dependencies. This takes a few minutes, once.');
+  // The app's libraries are development dependencies, whatever NODE_ENV says.
+  exitOnFailure(runNpm(['ci', '--include=dev']));
+  markInstalled();
+}

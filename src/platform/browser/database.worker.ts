@@ -1,0 +1,83 @@
+import initSqlite, {
+  type Database,
+  type SAHPoolUtil,
+} from '@sqlite.org/sqlite-wasm';
+import { expose } from 'comlink';
+import type { SqlStatement } from '../ports';
+import { holdLock } from './holdLock';
+import { databasePath, POOL_LOCK, POOL_OPTIONS } from './poolLayout';
+
+/** A database and its rollback journal each take one of the pool's files. */
+const FILES_PER_DATABASE = 2;
+
+async function openPool(): Promise<SAHPoolUtil> {
+  // After a reload, the last page's worker can outlive it with the files open.
+  const [sqlite] = await Promise.all([initSqlite(), holdLock(POOL_LOCK)]);
+  return sqlite.installOpfsSAHPoolVfs(POOL_OPTIONS);
+}
+
+const poolReady = openPool();
+const openDatabases = new Map<string, Database>();
+
+function opened(name: string): Database {
+  const database = openDatabases.get(name);
+  if (!database) {
+    throw new Error('The database is closed.');
+  }
+  return database;
+}
+
+function refuseIfOpen(name: string): void {
+  if (openDatabases.has(name)) {
+    throw new Error('The database is still open.');
+  }
+}
+
+const databaseWorker = {
+  async open(name: string): Promise<void> {
+    const pool = await poolReady;
+    await pool.reserveMinimumCapacity(
+      (pool.getFileCount() + 1) * FILES_PER_DATABASE,
+    );
+    refuseIfOpen(name);
+    const database = new pool.OpfsSAHPoolDb(databasePath(name));
+    database.exec('PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY');
+    openDatabases.set(name, database);
+  },
+
+  select(name: string, { sql, params = [] }: SqlStatement): unknown[] {
+    return opened(name).selectObjects(sql, bindable(params));
+  },
+
+  write(name: string, statements: readonly SqlStatement[]): void {
+    opened(name).transaction(database => {
+      for (const { sql, params = [] } of statements) {
+        database.exec({ sql, bind: bindable(params) });
+      }
+    });
+  },
+
+  close(name: string): void {
+    opened(name).close();
+    openDatabases.delete(name);
+  },
+
+  /** Unlinking cuts a pool file back to its header, so no bytes stay. */
+  async remove(name: string): Promise<void> {
+    const pool = await poolReady;
+    refuseIfOpen(name);
+    pool.unlink(databasePath(name));
+    pool.unlink(`${databasePath(name)}-journal`);
+  },
+};
+
+/** SQLite refuses an empty list for a statement without parameters. */
+function bindable<Params extends readonly unknown[]>(
+  params: Params,
+): Params | undefined {
+  return params.length > 0 ? params : undefined;
+}
+
+export type DatabaseWorker = typeof databaseWorker;
+
+expose(databaseWorker);

@@ -1,0 +1,55 @@
+import { config } from 'zod/v4/core';
+import { holdLock } from '../src/platform/browser/holdLock';
+import { notices, showNotice } from './notices';
+
+const TAB_LOCK = 'bariatric-tracker/tab';
+/** On a reload, the page before this one may take a moment to let go. */
+const RELOAD_GRACE_MS = 1000;
+
+/** Resolves once this is the only tab that runs the app. */
+async function becomeOnlyTab(root: HTMLElement): Promise<void> {
+  const timer = setTimeout(
+    () => showNotice(root, notices.openElsewhere),
+    RELOAD_GRACE_MS,
+  );
+  try {
+    await holdLock(TAB_LOCK);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Some private windows, and blocked site data, refuse the file system. */
+async function canStoreFiles(): Promise<boolean> {
+  try {
+    await navigator.storage.getDirectory();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+async function start(root: HTMLElement): Promise<void> {
+  if (!window.isSecureContext) {
+    showNotice(root, notices.insecureAddress);
+    return;
+  }
+  if (!(await canStoreFiles())) {
+    showNotice(root, notices.storageRefused);
+    return;
+  }
+  await becomeOnlyTab(root);
+  // Not awaited: Firefox asks the user, and the app works either way.
+  navigator.storage.persist();
+  // zod would probe for eval, which the content security policy forbids.
+  config({ jitless: true });
+  // Loaded last, so that no module of the app runs in a waiting tab.
+  const { mountApp } = await import('./mountApp');
+  mountApp(root);
+}
+
+const rootElement = document.getElementById('root')!;
+start(rootElement).catch(error => {
+  showNotice(rootElement, notices.failedToLoad);
+  reportError(error);
+});

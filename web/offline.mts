@@ -1,0 +1,36 @@
+import type { Plugin } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import app from '../app.json' with { type: 'json' };
+
+const PAGE_COLOR = '#F3F5FA';
+
+/**
+ * The manifest and the service worker. A new version waits until the app's
+ * tabs are closed, so it never reloads a page or removes files that one needs.
+ */
+export function offline(): Plugin[] {
+  return VitePWA({
+    registerType: 'prompt',
+    injectRegister: 'script-defer',
+    manifest: {
+      name: app.displayName,
+      short_name: app.displayName,
+      background_color: PAGE_COLOR,
+      theme_color: PAGE_COLOR,
+      icons: [192, 512].map(size => ({
+        src: `icon-${size}.png`,
+        sizes: `${size}x${size}`,
+        type: 'image/png',
+      })),
+    },
+    includeManifestIcons: false,
+    workbox: {
+      globPatterns: ['**/*.{html,js,css,wasm,svg,png,ttf,woff2}'],
+      maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+      // The app has one address. Every other one is the server's to answer.
+      navigateFallbackAllowlist: [/^\/(\?|$)/],
+      // Lets the very first visit go offline without a reload.
+      clientsClaim: true,
+    },
+  });
+}

@@ -42,7 +42,7 @@ module.exports = {
   overrides: [
     {
       files: ['*.mjs'],
-      parserOptions: { sourceType: 'module' },
+      parserOptions: { sourceType: 'module', ecmaVersion: 'latest' },
     },
     {
       files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', '__tests__/**'],
@@ -58,6 +58,11 @@ module.exports = {
         ],
         '@typescript-eslint/no-explicit-any': 'error',
       },
+    },
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+    {
+      files: ['web/**', 'src/platform/browser/**', '*.web.ts', '*.web.tsx'],
+      env: { browser: true },
     },
     { files: ['App.tsx', 'src/**'], rules: { 'no-console': 'error' } },
     layer(['App.tsx', 'src/**'], outside),

@@ -1,11 +1,18 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const exampleSettings = path.join(__dirname, 'settings.example.json');
+const ownSettings = path.join(__dirname, 'settings.json');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+/** The source imports the committed example; a build's own settings replace it. */
+function resolveRequest(context, moduleName, platform) {
+  const resolved = context.resolveRequest(context, moduleName, platform);
+  return resolved.filePath === exampleSettings && existsSync(ownSettings)
+    ? { type: 'sourceFile', filePath: ownSettings }
+    : resolved;
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { resolveRequest },
+});

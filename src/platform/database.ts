@@ -1,0 +1,149 @@
+import SQLite, {
+  type DatabaseParams,
+  type ResultSet,
+  type SQLiteDatabase,
+} from 'react-native-sqlite-storage';
+import type {
+  DatabaseFiles,
+  SqlConnection,
+  SqlStatement,
+  SqlValue,
+} from './ports';
+
+type Fail = (failure?: string | { message: string }) => void;
+
+/** The callback methods as they behave; the published types differ or lack them. */
+interface NativeDatabase extends Pick<SQLiteDatabase, 'close'> {
+  executeSql(
+    sql: string,
+    params: unknown[],
+    succeed: (result: ResultSet) => void,
+    fail: Fail,
+  ): void;
+  sqlBatch(
+    statements: [string, unknown[]][],
+    succeed: () => void,
+    fail: Fail,
+  ): void;
+}
+
+const CONNECTION_SETUP = [
+  // iOS opens every file in WAL mode, yet deletes only the main file.
+  'PRAGMA journal_mode = DELETE',
+  'PRAGMA secure_delete = ON',
+];
+
+/** On iOS the default location is a folder that backups leave out. */
+function locate(name: string): DatabaseParams {
+  return { name: `${name}.db`, location: 'default' };
+}
+
+/**
+ * The library's own promises report a failed open as a success, and reject
+ * with strings, plain objects or nothing at all.
+ */
+function promised<Result = void>(
+  call: (succeed: (result: Result) => void, fail: Fail) => void,
+): Promise<Result> {
+  return new Promise((resolve, reject) =>
+    call(resolve, failure => {
+      const message = typeof failure === 'object' ? failure.message : failure;
+      reject(new Error(message ?? 'The database call failed'));
+    }),
+  );
+}
+
+async function query<Row>(
+  database: NativeDatabase,
+  sql: string,
+  params: readonly SqlValue[],
+): Promise<Row[]> {
+  const { rows } = await promised<ResultSet>((succeed, fail) =>
+    database.executeSql(sql, [...params], succeed, fail),
+  );
+  return rows.raw();
+}
+
+async function transact(
+  database: NativeDatabase,
+  statements: readonly SqlStatement[],
+): Promise<void> {
+  try {
+    // Unlike transaction(), sqlBatch can't commit half of its work.
+    await promised((succeed, fail) =>
+      database.sqlBatch(
+        statements.map(({ sql, params = [] }) => [sql, [...params]]),
+        succeed,
+        fail,
+      ),
+    );
+  } catch (error) {
+    // It rolls back after a failed statement but not after a failed COMMIT,
+    // which would block every later write. Where it did, this one fails.
+    await query(database, 'ROLLBACK', []).catch(() => {});
+    throw error;
+  }
+}
+
+function connect(database: NativeDatabase): SqlConnection {
+  let isClosed = false;
+  let lastCall: Promise<unknown> = Promise.resolve();
+
+  // The library refuses to close during a transaction, and never answers a
+  // query that is queued behind a close. So calls take turns here.
+  function inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
+    const result = lastCall.then(() => {
+      if (isClosed) {
+        throw new Error('The database is closed');
+      }
+      return call();
+    });
+    lastCall = result.catch(() => {});
+    return result;
+  }
+
+  return {
+    select: (sql, params = []) => inTurn(() => query(database, sql, params)),
+    write: statements => inTurn(() => transact(database, statements)),
+    close: () =>
+      inTurn(() => {
+        isClosed = true;
+        return promised((succeed, fail) => database.close(succeed, fail));
+      }),
+  };
+}
+
+async function open(name: string): Promise<SqlConnection> {
+  const database = await promised<unknown>((succeed, fail) =>
+    SQLite.openDatabase(locate(name), succeed, fail),
+  );
+  const connection = connect(database as NativeDatabase);
+  try {
+    for (const pragma of CONNECTION_SETUP) {
+      await connection.select(pragma);
+    }
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return connection;
+}
+
+function deleteFile(name: string): Promise<void> {
+  return promised((succeed, fail) =>
+    SQLite.deleteDatabase(locate(name), succeed, fail),
+  );
+}
+
+async function remove(name: string): Promise<void> {
+  try {
+    await deleteFile(name);
+  } catch {
+    // Android words a missing file and a stuck one alike. Once the file is
+    // sure to exist, a second failure is a real one.
+    await (await open(name)).close();
+    await deleteFile(name);
+  }
+}
+
+export const databaseFiles: DatabaseFiles = { open, remove };

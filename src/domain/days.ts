@@ -1,0 +1,60 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar date, as 2027-03-05. It names the same day in every time zone. */
+export type Day = string;
+/** A time on the local clock, as 14:00. */
+export type ClockTime = string;
+
+/** Both days are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export function dayOf(instant: number | Date): Day {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+export function clockTimeOf(instant: number | Date): ClockTime {
+  return lightFormat(instant, 'HH:mm');
+}
+
+export function instantOf(day: Day, time: ClockTime): number {
+  return parseISO(`${day}T${time}`).getTime();
+}
+
+export function startOf(day: Day): number {
+  return parseISO(day).getTime();
+}
+
+/** The first instant after the day, which may be 23 or 25 hours long. */
+export function endOf(day: Day): number {
+  return startOf(shiftDay(day, 1));
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return dayOf(addDays(parseISO(day), days));
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return differenceInCalendarDays(parseISO(to), parseISO(from));
+}
+
+const dayPatterns = {
+  short: 'MMM d',
+  medium: 'MMM d, yyyy',
+  long: 'MMMM d, yyyy',
+  withWeekday: 'EEE, MMM d, yyyy',
+  weekday: 'EEEE',
+} as const;
+
+export function formatDay(
+  day: Day,
+  style: keyof typeof dayPatterns = 'medium',
+): string {
+  return format(parseISO(day), dayPatterns[style]);
+}

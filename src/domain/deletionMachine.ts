@@ -1,0 +1,57 @@
+/**
+ * What a device knows about the deletion of one account. The state is stored
+ * before it is acted on, so that it outlives a kill at any step.
+ *
+ * - none: the account is alive, as far as we know.
+ * - asked: DELETE was typed; the server has not been heard to agree.
+ * - confirmed: the records must be erased, with or without a network.
+ * - gone: the server has no such account, but nobody asked for these records
+ *   to go. They are kept.
+ */
+export type DeletionState = 'none' | 'asked' | 'confirmed' | 'gone';
+
+export type DeletionEvent =
+  /** DELETE was typed on the Delete account screen. */
+  | 'userAsked'
+  /** DELETE was typed to erase a signed-out account's records. */
+  | 'userErasedHere'
+  /** 204 from DELETE /me. */
+  | 'serverDeleted'
+  /** A sign-in, a 200 or `session_ended`. */
+  | 'accountAlive'
+  | 'accountGone'
+  /** `account_gone`, with records saved since DELETE was typed. */
+  | 'accountGoneAfterSaves';
+
+const transitions: Record<
+  DeletionState,
+  Partial<Record<DeletionEvent, DeletionState>>
+> = {
+  none: {
+    userAsked: 'asked',
+    userErasedHere: 'confirmed',
+    accountGone: 'gone',
+    accountGoneAfterSaves: 'gone',
+  },
+  asked: {
+    userErasedHere: 'confirmed',
+    serverDeleted: 'confirmed',
+    accountAlive: 'none',
+    accountGone: 'confirmed',
+    accountGoneAfterSaves: 'gone',
+  },
+  gone: {
+    userAsked: 'asked',
+    userErasedHere: 'confirmed',
+    accountAlive: 'none',
+  },
+  confirmed: {},
+};
+
+/** An event that a state doesn't list leaves it as it is. */
+export function nextDeletionState(
+  state: DeletionState,
+  event: DeletionEvent,
+): DeletionState {
+  return transitions[state][event] ?? state;
+}

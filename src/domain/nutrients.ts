@@ -1,0 +1,51 @@
+import type { Goals, IntakeTotals } from './entities';
+import { formatNumber } from './numbers';
+
+export interface Nutrient {
+  key: keyof IntakeTotals;
+  goalKey: keyof Goals;
+  label: string;
+  unit: string;
+  decimals: number;
+}
+
+export const nutrients: readonly Nutrient[] = [
+  {
+    key: 'waterMl',
+    goalKey: 'waterGoalMl',
+    label: 'Water',
+    unit: 'ml',
+    decimals: 0,
+  },
+  {
+    key: 'calories',
+    goalKey: 'calorieGoal',
+    label: 'Calories',
+    unit: 'kcal',
+    decimals: 0,
+  },
+  {
+    key: 'proteinG',
+    goalKey: 'proteinGoalG',
+    label: 'Protein',
+    unit: 'g',
+    decimals: 1,
+  },
+  {
+    key: 'carbsG',
+    goalKey: 'carbGoalG',
+    label: 'Carbohydrates',
+    unit: 'g',
+    decimals: 1,
+  },
+];
+
+/** "50/60 g" against a goal, and "50 g" without one. */
+export function formatAmount(
+  { unit, decimals }: Nutrient,
+  amount: number,
+  goal: number | null = null,
+): string {
+  const against = goal === null ? '' : `/${goal}`;
+  return `${formatNumber(amount, decimals)}${against} ${unit}`;
+}

@@ -1,0 +1,67 @@
+import type { Settings } from '../domain/entities';
+import { bestEffort } from '../domain/failures';
+import { createSignal, type Signal } from '../domain/signal';
+import type {
+  DatabaseFiles,
+  SqlConnection,
+  SqlStatement,
+} from '../platform/ports';
+import { openMigrated } from './migrate';
+import { recordsMigrations } from './recordsSchema';
+import { readSettings, settingsUpdate } from './settings';
+
+/** One account's open database. Every repository function takes it first. */
+export interface Records extends SqlConnection {
+  /** Kept in memory, since the first frame of every screen depends on them. */
+  settings(): Settings;
+  saveSettings(changes: Partial<Settings>): Promise<void>;
+  /** Calls back after each write. */
+  subscribe: Signal['subscribe'];
+}
+
+export function openRecords(
+  files: DatabaseFiles,
+  name: string,
+): Promise<Records> {
+  return openMigrated(files, name, recordsMigrations, async connection => {
+    const changed = createSignal();
+    let settings = await readSettings(connection);
+    return {
+      select: connection.select,
+      close: connection.close,
+      subscribe: changed.subscribe,
+      settings: () => settings,
+      write: async (statements: readonly SqlStatement[]) => {
+        await connection.write(statements);
+        changed.emit();
+      },
+      saveSettings: async (changes: Partial<Settings>) => {
+        await connection.write([settingsUpdate(changes)]);
+        settings = { ...settings, ...changes };
+        changed.emit();
+      },
+    };
+  });
+}
+
+async function dropEveryTable(connection: SqlConnection): Promise<void> {
+  const tables = await connection.select<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
+  );
+  await connection.write(
+    tables.map(({ name }) => ({ sql: `DROP TABLE "${name}"` })),
+  );
+}
+
+/** Overwrites a closed database and removes it. Safe to repeat. */
+export async function eraseRecords(
+  files: DatabaseFiles,
+  name: string,
+): Promise<void> {
+  // A file too damaged to overwrite must still be removed.
+  await bestEffort(async () => {
+    const connection = await files.open(name);
+    await dropEveryTable(connection).finally(() => connection.close());
+  });
+  await files.remove(name);
+}

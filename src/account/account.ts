@@ -1,0 +1,129 @@
+import type { BodyOf } from '../../contract/calls';
+import { openDevice, type Device } from '../data/device';
+import type { Records } from '../data/records';
+import { bestEffort, explain, ExplainedError } from '../domain/failures';
+import { createSerialQueue } from '../domain/serialQueue';
+import { createSignal, type Signal } from '../domain/signal';
+import { checkAccount, type InTurn } from './backgroundCheck';
+import {
+  currentSession,
+  type AccountContext,
+  type AccountServices,
+} from './context';
+import { changeEmail, changePassword } from './credentialChanges';
+import { deleteAccount } from './deleteAccount';
+import { launch, skipToWelcome } from './launch';
+import {
+  declineOfferedRecords,
+  eraseLeftRecords,
+  keepOfferedRecords,
+  readLeftRecords,
+} from './leftRecords';
+import { signIn, signOutOfDevice, signUp, type Credentials } from './signIn';
+import { nextSignInState, type SignInState } from './signInMachine';
+
+/** Everything that screens can do with an account. It needs no screen itself. */
+export interface Account {
+  state(): SignInState;
+  subscribe: Signal['subscribe'];
+  /** These three never reject; a failure shows in the state. */
+  launch(): Promise<void>;
+  resume(): Promise<void>;
+  skipToWelcome(): Promise<void>;
+
+  signIn(credentials: Credentials): Promise<void>;
+  signUp(credentials: Credentials): Promise<void>;
+  requestReset(email: string): Promise<void>;
+  eraseLeftRecords(accountId: string, typed: string): Promise<void>;
+  readLeftRecords<Result>(
+    accountId: string,
+    email: string,
+    read: (records: Records) => Promise<Result>,
+  ): Promise<Result>;
+
+  acceptDisclaimer(): Promise<void>;
+  keepOfferedRecords(): Promise<void>;
+  declineOfferedRecords(): Promise<void>;
+  changePassword(body: BodyOf<'changePassword'>): Promise<void>;
+  changeEmail(body: BodyOf<'changeEmail'>): Promise<void>;
+  signOut(): Promise<void>;
+  deleteAccount(typed: string): Promise<void>;
+}
+
+export function createAccount(services: AccountServices): Account {
+  const changed = createSignal();
+  const queue = createSerialQueue();
+  let state: SignInState = { phase: 'working' };
+  let device: Device | undefined;
+
+  const context: AccountContext = {
+    ...services,
+    device: async () => (device ??= await openDevice(services.files)),
+    state: () => state,
+    moveTo: next => {
+      state = nextSignInState(state, next);
+      changed.emit();
+    },
+  };
+
+  // A flow that fails between two screens would leave a spinner for ever.
+  const inTurn: InTurn = flow =>
+    queue(() =>
+      flow().catch((error: unknown) => {
+        if (state.phase === 'working') {
+          const message = explain(error, "This phone's storage failed");
+          context.moveTo({ phase: 'blocked', message });
+        }
+        throw error;
+      }),
+    );
+
+  /** A flow whose turn comes after the phase has changed no longer applies. */
+  function during<Args extends unknown[], Result>(
+    phases: SignInState['phase'][],
+    flow: (context: AccountContext, ...args: Args) => Promise<Result>,
+  ): (...args: Args) => Promise<Result> {
+    return (...args) =>
+      inTurn(async () => {
+        if (!phases.includes(state.phase)) {
+          throw new ExplainedError('Your sign-in has changed. Try again.');
+        }
+        return flow(context, ...args);
+      });
+  }
+
+  const resume = (): Promise<void> => checkAccount(context, inTurn);
+
+  return {
+    state: context.state,
+    subscribe: changed.subscribe,
+    launch: async () => {
+      await bestEffort(during(['working', 'blocked'], launch));
+      await resume();
+    },
+    resume,
+    skipToWelcome: () => bestEffort(during(['blocked'], skipToWelcome)),
+
+    signIn: during(['signedOut'], signIn),
+    signUp: during(['signedOut'], signUp),
+    requestReset: email => services.api('requestReset', { body: { email } }),
+    eraseLeftRecords: during(['signedOut'], eraseLeftRecords),
+    readLeftRecords: during(['signedOut'], readLeftRecords),
+
+    acceptDisclaimer: async () => {
+      const { records } = currentSession(context);
+      await records.saveSettings({ disclaimerAcceptedAt: Date.now() });
+      await resume();
+    },
+    keepOfferedRecords: during(['signedIn'], keepOfferedRecords),
+    declineOfferedRecords: during(['signedIn'], declineOfferedRecords),
+    changePassword: during(['signedIn'], changePassword),
+    changeEmail: during(['signedIn'], changeEmail),
+    signOut: async () => {
+      const token = await during(['signedIn'], signOutOfDevice)();
+      // No copy of the token is left, so a missed call only leaves it to expire.
+      await bestEffort(() => services.api('signOut', { token }));
+    },
+    deleteAccount: during(['signedIn'], deleteAccount),
+  };
+}

@@ -1,0 +1,98 @@
+import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
+import {
+  API_HEADER,
+  calls,
+  type AnswerOf,
+  type BodyOf,
+  type CallName,
+} from '../../contract/calls';
+import { errorSchema, type ErrorCode } from '../../contract/errors';
+import { ExplainedError } from '../domain/failures';
+
+const TIMEOUT_MS = 15_000;
+
+const connectionFailures = {
+  offline: "You're offline. Connect to the internet and try again.",
+  timeout: 'The server took too long to answer. Try again.',
+  server_trouble: 'The server is having trouble. Try again in a moment.',
+  no_address:
+    'This build has no secure (https) server address, so it cannot reach your account.',
+} as const;
+
+type ConnectionFailure = keyof typeof connectionFailures;
+
+export class ApiError extends ExplainedError {
+  constructor(
+    readonly code: ErrorCode | ConnectionFailure,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export function isApiError(
+  error: unknown,
+  ...codes: ApiError['code'][]
+): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.code);
+}
+
+const failure = (code: ConnectionFailure): ApiError =>
+  new ApiError(code, connectionFailures[code]);
+
+/** Resolves only with this API's own word; anything else is an ApiError. */
+export type ApiClient = <Name extends CallName>(
+  name: Name,
+  request: { body?: BodyOf<Name>; token?: string },
+) => Promise<AnswerOf<Name>>;
+
+function readAnswer(name: CallName, response: AxiosResponse): unknown {
+  const { status, headers, data } = response;
+  const call = calls[name];
+  if (headers[API_HEADER]) {
+    if (status === call.status) {
+      const answer = call.answer?.safeParse(data);
+      if (answer?.success !== false) {
+        return answer?.data;
+      }
+    }
+    const refusal = errorSchema.safeParse(data);
+    if (refusal.success) {
+      throw new ApiError(refusal.data.code, refusal.data.message);
+    }
+  }
+  // A proxy may speak for a failing server. Any other stranger's answer, such
+  // as a hotel's Wi-Fi page, means that the server wasn't reached.
+  throw failure(status >= 500 || status === 429 ? 'server_trouble' : 'offline');
+}
+
+/** `baseURL` is null when the build has no address that is safe to use. */
+export function createApiClient(
+  baseURL: string | null,
+  adapter?: AxiosAdapter,
+): ApiClient {
+  const http = axios.create({
+    baseURL: baseURL ?? undefined,
+    adapter,
+    timeout: TIMEOUT_MS,
+    validateStatus: null,
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  return async (name, { body, token }) => {
+    if (baseURL === null) {
+      throw failure('no_address');
+    }
+    const response = await http
+      .request({
+        method: calls[name].method,
+        url: calls[name].path,
+        data: body,
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
+      })
+      .catch((error: { code?: string }) => {
+        throw failure(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+      });
+    return readAnswer(name, response) as AnswerOf<typeof name>;
+  };
+}

@@ -1,0 +1,90 @@
+import type { User } from '../../contract/calls';
+import { bestEffort } from '../domain/failures';
+import { currentSession, updateSession, type AccountContext } from './context';
+import { adoptSignIn } from './credentialChanges';
+import { noteDeletionEvent } from './deletionNotes';
+import { finishConfirmedDeletions } from './erasure';
+import { isTokenRejection, leaveRejectedSession } from './rejectedToken';
+import { showWelcome } from './sessionLifecycle';
+import { adoptDisclaimer } from './signIn';
+import { sessionOf, type Session } from './signInMachine';
+
+/** Runs a flow after those ahead of it. */
+export type InTurn = <Result>(flow: () => Promise<Result>) => Promise<Result>;
+
+/** The part of a resume that needs no network. */
+async function catchUp(context: AccountContext): Promise<void> {
+  const state = context.state();
+  await finishConfirmedDeletions(context);
+  if (state.phase === 'signedOut') {
+    await showWelcome(context, state.departure);
+  } else if (state.phase === 'signedIn') {
+    const { accountId, email, records } = state.session;
+    await (await context.device()).noteUse(accountId, email);
+    await context.traces.restore(records);
+  }
+}
+
+async function adoptUser(context: AccountContext, user: User): Promise<void> {
+  const session = currentSession(context);
+  await noteDeletionEvent(context, session.accountId, 'accountAlive');
+  if (session.deletionUnconfirmed) {
+    updateSession(context, { deletionUnconfirmed: false });
+  }
+  if (user.email !== session.email) {
+    await adoptSignIn(context, { email: user.email, token: session.token });
+  }
+  await adoptDisclaimer(session.records, user);
+}
+
+/** Gives the account as the server has it, or null when that isn't known. */
+async function ask(
+  context: AccountContext,
+  inTurn: InTurn,
+  name: 'readAccount' | 'acceptDisclaimer',
+): Promise<User | null> {
+  const asker: Session | null = await inTurn(async () =>
+    sessionOf(context.state()),
+  );
+  if (!asker) {
+    return null;
+  }
+  // Asked outside the queue, so that a slow network holds up no other flow.
+  const outcome = await context.api(name, { token: asker.token }).then(
+    ({ user }) => ({ user }),
+    (error: unknown) => ({ error }),
+  );
+  return inTurn(async () => {
+    // Any flow that changes what the answer means also replaces the session.
+    if (sessionOf(context.state()) !== asker) {
+      return null;
+    }
+    if ('user' in outcome) {
+      await adoptUser(context, outcome.user);
+      return outcome.user;
+    }
+    if (isTokenRejection(outcome.error)) {
+      await leaveRejectedSession(context, outcome.error);
+    }
+    return null;
+  });
+}
+
+/** At launch and on resume. Whatever fails is done again the next time. */
+export async function checkAccount(
+  context: AccountContext,
+  inTurn: InTurn,
+): Promise<void> {
+  await bestEffort(() => inTurn(() => catchUp(context)));
+  await bestEffort(async () => {
+    const user = await ask(context, inTurn, 'readAccount');
+    const session = sessionOf(context.state());
+    if (
+      user?.disclaimerAcceptedAt === null &&
+      session?.accountId === user.id &&
+      session.records.settings().disclaimerAcceptedAt !== null
+    ) {
+      await ask(context, inTurn, 'acceptDisclaimer');
+    }
+  });
+}

@@ -1,0 +1,55 @@
+import type { Device, DeviceAccount } from '../data/device';
+import type { Records } from '../data/records';
+import { ExplainedError } from '../domain/failures';
+import type { DatabaseFiles, TokenStore } from '../platform/ports';
+import type { ApiClient } from './apiClient';
+import { sessionOf, type Session, type SignInState } from './signInMachine';
+
+/** What a signed-in account has outside its database: alerts, timers, exports. */
+export interface Traces {
+  /** Makes the scheduled alerts match these records, now and as they change. */
+  restore(records: Records): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface AccountServices {
+  api: ApiClient;
+  tokenStore: TokenStore;
+  files: DatabaseFiles;
+  traces: Traces;
+}
+
+/** What each flow works with. Flows run one at a time. */
+export interface AccountContext extends AccountServices {
+  device(): Promise<Device>;
+  state(): SignInState;
+  moveTo(next: SignInState): void;
+}
+
+export function currentSession(context: AccountContext): Session {
+  const session = sessionOf(context.state());
+  if (!session) {
+    throw new ExplainedError('You are signed out.');
+  }
+  return session;
+}
+
+export function updateSession(
+  context: AccountContext,
+  changes: Partial<Session>,
+): void {
+  const session = { ...currentSession(context), ...changes };
+  context.moveTo({ phase: 'signedIn', session });
+}
+
+export async function deviceAccount(
+  context: AccountContext,
+  id: string,
+): Promise<DeviceAccount> {
+  const accounts = await (await context.device()).accounts();
+  const account = accounts.find(each => each.id === id);
+  if (!account) {
+    throw new ExplainedError('That account has no records on this phone.');
+  }
+  return account;
+}

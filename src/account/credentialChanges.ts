@@ -1,0 +1,54 @@
+import type { BodyOf } from '../../contract/calls';
+import { bestEffort } from '../domain/failures';
+import type { StoredSignIn } from '../platform/ports';
+import { currentSession, updateSession, type AccountContext } from './context';
+import { isTokenRejection, leaveRejectedSession } from './rejectedToken';
+
+/** Takes on a token or email that the server has already changed. */
+export async function adoptSignIn(
+  context: AccountContext,
+  signIn: StoredSignIn,
+): Promise<void> {
+  updateSession(context, signIn);
+  // The change has happened, so this is no failure of it. Left unstored, an
+  // email is put right at the next check, and a token by signing in again.
+  const { accountId } = currentSession(context);
+  await bestEffort(async () =>
+    (await context.device()).noteUse(accountId, signIn.email),
+  );
+  await bestEffort(() => context.tokenStore.write(signIn));
+}
+
+async function change(
+  context: AccountContext,
+  send: (token: string) => Promise<StoredSignIn>,
+): Promise<void> {
+  try {
+    await adoptSignIn(context, await send(currentSession(context).token));
+  } catch (error) {
+    if (isTokenRejection(error)) {
+      await leaveRejectedSession(context, error);
+    }
+    throw error;
+  }
+}
+
+export function changePassword(
+  context: AccountContext,
+  body: BodyOf<'changePassword'>,
+): Promise<void> {
+  return change(context, async token => {
+    const answer = await context.api('changePassword', { body, token });
+    return { token: answer.token, email: answer.user.email };
+  });
+}
+
+export function changeEmail(
+  context: AccountContext,
+  body: BodyOf<'changeEmail'>,
+): Promise<void> {
+  return change(context, async token => {
+    const { user } = await context.api('changeEmail', { body, token });
+    return { token, email: user.email };
+  });
+}

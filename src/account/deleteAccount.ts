@@ -1,0 +1,42 @@
+import {
+  CONFIRMATION_WORD,
+  isConfirmationWord,
+} from '../../contract/confirmation';
+import { countSaves } from '../data/table';
+import { ExplainedError } from '../domain/failures';
+import { currentSession, updateSession, type AccountContext } from './context';
+import { noteDeletionEvent } from './deletionNotes';
+import {
+  isTokenRejection,
+  leaveDeletedAccount,
+  leaveRejectedSession,
+} from './rejectedToken';
+
+export function requireConfirmationWord(typed: string): void {
+  if (!isConfirmationWord(typed)) {
+    throw new ExplainedError(`Type ${CONFIRMATION_WORD} to confirm.`);
+  }
+}
+
+export async function deleteAccount(
+  context: AccountContext,
+  typed: string,
+): Promise<void> {
+  requireConfirmationWord(typed);
+  const { accountId, token, records } = currentSession(context);
+  const saves = await countSaves(records);
+  await noteDeletionEvent(context, accountId, 'userAsked', saves);
+  try {
+    await context.api('deleteAccount', { token });
+    await noteDeletionEvent(context, accountId, 'serverDeleted');
+  } catch (error) {
+    updateSession(context, { deletionUnconfirmed: true });
+    if (!isTokenRejection(error)) {
+      throw error;
+    }
+    // A 401 is never success, whatever its code.
+    await noteDeletionEvent(context, accountId, 'accountAlive');
+    return leaveRejectedSession(context, error, 'deletionRefused');
+  }
+  await leaveDeletedAccount(context);
+}

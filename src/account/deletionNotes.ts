@@ -1,0 +1,22 @@
+import {
+  nextDeletionState,
+  type DeletionEvent,
+  type DeletionState,
+} from '../domain/deletionMachine';
+import { deviceAccount, type AccountContext } from './context';
+
+/** Runs the deletion machine for one account and stores where it ends up. */
+export async function noteDeletionEvent(
+  context: AccountContext,
+  accountId: string,
+  event: DeletionEvent,
+  savesAtRequest: number | null = null,
+): Promise<DeletionState> {
+  const account = await deviceAccount(context, accountId);
+  const next = nextDeletionState(account.deletion, event);
+  if (next !== account.deletion || event === 'userAsked') {
+    const device = await context.device();
+    await device.noteDeletion(accountId, next, savesAtRequest);
+  }
+  return next;
+}

@@ -1,0 +1,22 @@
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+
+const pathTo = relative => fileURLToPath(new URL(relative, import.meta.url));
+
+/** Bundles the server's own code. Its packages load from node_modules. */
+export async function buildServer(outfile = pathTo('../dist/server/main.mjs')) {
+  await build({
+    entryPoints: [pathTo('../server/main.ts')],
+    outfile,
+    bundle: true,
+    packages: 'external',
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    logLevel: 'warning',
+  });
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) {
+  await buildServer(process.argv[2]);
+}

@@ -1,0 +1,111 @@
+import type { CompiledQuery } from 'kysely';
+import type { AnswerOf } from '../../contract/calls';
+import { accountIdOf, composeToken } from '../../contract/token';
+import type {
+  AccountRow,
+  AccountTransaction,
+  Queries,
+} from '../database/database';
+import { DAY, HOUR } from '../durations';
+import { Refusal } from '../refusal';
+import { findAccount, toUser } from './rows';
+import { createSecret, digestOf } from './secrets';
+
+export const SESSION_IDLE_LIMIT = 180 * DAY;
+
+/** Recording every use would turn each read into a write to disk. */
+const USE_RECORDED_EVERY = HOUR;
+
+type SessionRow = AccountRow & { last_used_at: number };
+const compiledLookups = new WeakMap<Queries, CompiledQuery<SessionRow>>();
+
+/** Every signed-in call runs this query, so its SQL is built only once. */
+async function findSession(
+  queries: Queries,
+  tokenHash: string,
+): Promise<SessionRow | undefined> {
+  let lookup = compiledLookups.get(queries);
+  if (!lookup) {
+    lookup = queries
+      .selectFrom('sessions')
+      .innerJoin('accounts', 'accounts.id', 'sessions.account_id')
+      .selectAll('accounts')
+      .select('sessions.last_used_at')
+      .where('token_hash', '=', '')
+      .compile();
+    compiledLookups.set(queries, lookup);
+  }
+  const { rows } = await queries.executeQuery<SessionRow>({
+    ...lookup,
+    parameters: [tokenHash],
+  });
+  return rows[0];
+}
+
+export async function startSession(
+  transaction: AccountTransaction,
+  account: AccountRow,
+): Promise<AnswerOf<'signIn'>> {
+  const token = composeToken(account.id, createSecret());
+  await transaction
+    .insertInto('sessions')
+    .values({
+      token_hash: digestOf(token),
+      account_id: account.id,
+      last_used_at: Date.now(),
+    })
+    .execute();
+  return { token, user: toUser(account) };
+}
+
+/** The account of a live session, or undefined. */
+export async function accountOfSession(
+  queries: Queries,
+  token: string,
+): Promise<AccountRow | undefined> {
+  const tokenHash = digestOf(token);
+  const session = await findSession(queries, tokenHash);
+  const now = Date.now();
+  if (!session || now - session.last_used_at >= SESSION_IDLE_LIMIT) {
+    return undefined;
+  }
+  if (now - session.last_used_at >= USE_RECORDED_EVERY) {
+    await queries
+      .updateTable('sessions')
+      .set({ last_used_at: now })
+      .where('token_hash', '=', tokenHash)
+      .execute();
+  }
+  return session;
+}
+
+export async function namesMissingAccount(
+  queries: Queries,
+  token: string,
+): Promise<boolean> {
+  const id = accountIdOf(token);
+  return id !== null && !(await findAccount(queries, 'id', id));
+}
+
+export async function authenticate(
+  queries: Queries,
+  token: string,
+): Promise<AccountRow> {
+  const account = await accountOfSession(queries, token);
+  if (account) {
+    return account;
+  }
+  const gone = await namesMissingAccount(queries, token);
+  throw new Refusal(gone ? 'account_gone' : 'session_ended');
+}
+
+export async function signOut(
+  queries: Queries,
+  token: string,
+): Promise<undefined> {
+  await authenticate(queries, token);
+  await queries
+    .deleteFrom('sessions')
+    .where('token_hash', '=', digestOf(token))
+    .execute();
+}

@@ -1,0 +1,82 @@
+import { randomBytes } from 'node:crypto';
+import {
+  Migrator,
+  sql,
+  type ColumnDefinitionBuilder,
+  type Expression,
+  type Migration,
+} from 'kysely';
+import type { Queries } from './database';
+
+type Column = ColumnDefinitionBuilder;
+const primaryKey = (column: Column): Column => column.primaryKey().notNull();
+const required = (column: Column): Column => column.notNull();
+const ownedByAccount = (column: Column): Column =>
+  column.notNull().references('accounts.id').onDelete('cascade');
+
+async function createTables(
+  queries: Queries,
+  tableOptions: Expression<unknown>,
+): Promise<void> {
+  const { schema } = queries;
+  const statements = [
+    schema
+      .createTable('accounts')
+      .addColumn('id', 'text', primaryKey)
+      .addColumn('email', 'text', column => column.notNull().unique())
+      .addColumn('password_hash', 'text', required)
+      .addColumn('created_at', 'text', required)
+      .addColumn('disclaimer_accepted_at', 'text')
+      .modifyEnd(tableOptions),
+    schema
+      .createTable('sessions')
+      .addColumn('token_hash', 'text', primaryKey)
+      .addColumn('account_id', 'text', ownedByAccount)
+      .addColumn('last_used_at', 'bigint', required)
+      .modifyEnd(tableOptions),
+    schema.createIndex('sessions_account').on('sessions').column('account_id'),
+    schema.createIndex('sessions_use').on('sessions').column('last_used_at'),
+    schema
+      .createTable('reset_links')
+      .addColumn('token_hash', 'text', primaryKey)
+      .addColumn('account_id', 'text', ownedByAccount)
+      .addColumn('expires_at', 'bigint', required),
+    schema.createIndex('links_account').on('reset_links').column('account_id'),
+    // rate-limiter-flexible fixes these columns and their order.
+    schema
+      .createTable('counters')
+      .addColumn('key', 'text', primaryKey)
+      .addColumn('points', 'integer', required)
+      .addColumn('expire', 'bigint'),
+    schema
+      .createTable('server_state')
+      .addColumn('name', 'text', primaryKey)
+      .addColumn('value', 'text', required),
+    queries
+      .insertInto('server_state')
+      .values({ name: 'counter_key', value: randomBytes(32).toString('hex') }),
+  ];
+  for (const statement of statements) {
+    await statement.execute();
+  }
+}
+
+/**
+ * Applies the missing migrations in one transaction, and refuses a database
+ * that a newer release has migrated. A released migration is never edited.
+ */
+export async function migrate(
+  queries: Queries,
+  tableOptions: Expression<unknown> = sql``,
+): Promise<void> {
+  const migrations: Record<string, Migration> = {
+    '0001_accounts': { up: db => createTables(db, tableOptions) },
+  };
+  const { error } = await new Migrator({
+    db: queries,
+    provider: { getMigrations: async () => migrations },
+  }).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}

@@ -1,0 +1,78 @@
+import type { Socket } from 'node:net';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { SECOND } from '../durations';
+import { logFailure } from '../log';
+import {
+  counterStorage,
+  type Database,
+  type Queries,
+  type Tables,
+} from './database';
+import { migrate } from './migrations';
+
+/** Well inside the app's 15 seconds, so that it sees a 503 and not a timeout. */
+const PATIENCE_MS = 5 * SECOND;
+
+function createPool(connectionString: string): pg.Pool {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: PATIENCE_MS,
+    // An instance that vanishes mid-transaction must not keep its locks.
+    idle_in_transaction_session_timeout: 2 * PATIENCE_MS,
+  });
+  // A dropped connection is an 'error' event, which unheard ends the process.
+  // The client's listener logs it; the pool only repeats it for idle clients.
+  pool.on('connect', client =>
+    client.on('error', error => logFailure('database connection', error)),
+  );
+  pool.on('error', () => {});
+  return pool;
+}
+
+/** pg's own query timeout would return a dead connection to the pool. */
+function dropSilentConnections(pool: pg.Pool): void {
+  const socketOf = (client: pg.PoolClient): Socket =>
+    (client as unknown as pg.Client).connection.stream as Socket;
+  pool.on('connect', client =>
+    socketOf(client).on('timeout', () => socketOf(client).destroy()),
+  );
+  pool.on('acquire', client => socketOf(client).setTimeout(PATIENCE_MS));
+  pool.on('release', (_error, client) => socketOf(client).setTimeout(0));
+}
+
+function queriesOn(pool: pg.Pool): Queries {
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+export async function openPostgres(url: string): Promise<Database> {
+  // A migration may run, or wait for another instance's, as long as it needs.
+  const unhurried = queriesOn(createPool(url));
+  await migrate(unhurried).finally(() => unhurried.destroy());
+
+  const pool = createPool(url);
+  dropSilentConnections(pool);
+
+  return {
+    queries: queriesOn(pool),
+    createCounter: options =>
+      new RateLimiterPostgres({
+        ...options,
+        ...counterStorage,
+        storeClient: pool,
+        storeType: 'pool',
+      }),
+    async lock(transaction, name) {
+      await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(
+        transaction,
+      );
+    },
+    // PostgreSQL recycles its own log and dead rows; see docs/server.md.
+    async flushJournal() {},
+    async compact() {},
+  };
+}

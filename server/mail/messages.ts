@@ -1,0 +1,47 @@
+export const PRODUCT_NAME = 'Bariatric Health Tracker';
+
+/** Plain text, and nothing in it that a user typed. */
+export interface Message {
+  to: string;
+  subject: string;
+  text: string;
+  /** Printed in the terminal when there is no mail server. */
+  link?: string;
+}
+
+const paragraphs = (...texts: string[]): string => `${texts.join('\n\n')}\n`;
+
+export function resetLink(to: string, link: string, minutes: number): Message {
+  return {
+    to,
+    link,
+    subject: 'Reset your password',
+    text: paragraphs(
+      `Open this link to choose a new password for ${PRODUCT_NAME}:`,
+      link,
+      `It works once, for ${minutes} minutes. If you did not ask for it, ignore this mail and your password stays as it is.`,
+    ),
+  };
+}
+
+export function passwordChanged(to: string): Message {
+  return {
+    to,
+    subject: 'Your password was changed',
+    text: paragraphs(
+      `The password of your ${PRODUCT_NAME} account was changed, and other devices were signed out.`,
+      'If this was not you, reset your password now from the sign-in screen of the app.',
+    ),
+  };
+}
+
+export function emailChanged(to: string): Message {
+  return {
+    to,
+    subject: 'Your email was changed',
+    text: paragraphs(
+      `Your ${PRODUCT_NAME} account now uses a different email address. This one no longer signs in.`,
+      'If this was not you, someone knows your password. Your health records are only on your phone, out of their reach. Open the app now, export your records, and change the password and email in Settings.',
+    ),
+  };
+}

@@ -1,0 +1,53 @@
+import type { FastifyInstance } from 'fastify';
+import type { Services } from './accounts/services';
+import { openDatabase } from './database/open';
+import { startHousekeeping } from './housekeeping';
+import { createApp } from './http/app';
+import { createLimits } from './limits/limits';
+import { Outbox } from './mail/outbox';
+import { createSender } from './mail/transport';
+import { Hasher } from './passwords/hasher';
+import type { Settings } from './settings';
+
+export interface RunningServer {
+  address: string;
+  /** Finishes the requests and mails under way, then closes the database. */
+  stop(): Promise<void>;
+}
+
+/** Node would keep a connection that falls idle after the closing began. */
+async function finishRequests(app: FastifyInstance): Promise<void> {
+  const reaper = setInterval(() => app.server.closeIdleConnections(), 50);
+  await app.close();
+  clearInterval(reaper);
+}
+
+export async function startServer(
+  settings: Settings,
+  webFolder: string,
+): Promise<RunningServer> {
+  const database = await openDatabase(settings);
+  const stopHousekeeping = await startHousekeeping(database);
+  const services: Services = {
+    database,
+    hasher: new Hasher(),
+    limits: await createLimits(database),
+    outbox: new Outbox(createSender(settings)),
+    publicOrigin: () => settings.PUBLIC_URL?.origin ?? address,
+  };
+  const app = createApp(settings, services, webFolder);
+  const address: string = await app.listen({
+    host: settings.HOST,
+    port: settings.PORT,
+  });
+
+  return {
+    address,
+    async stop() {
+      stopHousekeeping();
+      await finishRequests(app);
+      await services.outbox.drained();
+      await database.queries.destroy();
+    },
+  };
+}

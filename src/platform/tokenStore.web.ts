@@ -1,4 +1,5 @@
 import { clear, createStore, get, set } from 'idb-keyval';
+import { TOKEN_DATABASE, TOKEN_TABLE } from './browser/storageNames';
 import type { StoredSignIn, TokenStore } from './ports';
 
 /** One record, so that a key and its ciphertext are only ever saved together. */
@@ -10,7 +11,7 @@ interface SealedSignIn {
 
 const CIPHER = 'AES-GCM';
 const RECORD = 'current';
-const store = createStore('token-store', 'sign-in');
+const store = createStore(TOKEN_DATABASE, TOKEN_TABLE);
 
 /** Scripts can use the key on this origin but can never export it. */
 async function seal(signIn: StoredSignIn): Promise<SealedSignIn> {

@@ -5,18 +5,20 @@ import initSqlite, {
 import { expose } from 'comlink';
 import type { SqlStatement } from '../ports';
 import { holdLock } from './holdLock';
-import { databasePath, POOL_LOCK, POOL_OPTIONS } from './poolLayout';
+import { databasePath, POOL_LOCK, POOL_OPTIONS } from './storageNames';
 
 /** A database and its rollback journal each take one of the pool's files. */
 const FILES_PER_DATABASE = 2;
 
-async function openPool(): Promise<SAHPoolUtil> {
-  // After a reload, the last page's worker can outlive it with the files open.
-  const [sqlite] = await Promise.all([initSqlite(), holdLock(POOL_LOCK)]);
+// After a reload, the last page's worker can outlive it with the files open.
+const started = Promise.all([initSqlite(), holdLock(POOL_LOCK)]);
+
+/** SQLite installs the pool once and hands the same one to later calls. */
+async function filePool(): Promise<SAHPoolUtil> {
+  const [sqlite] = await started;
   return sqlite.installOpfsSAHPoolVfs(POOL_OPTIONS);
 }
 
-const poolReady = openPool();
 const openDatabases = new Map<string, Database>();
 
 function opened(name: string): Database {
@@ -35,7 +37,7 @@ function refuseIfOpen(name: string): void {
 
 const databaseWorker = {
   async open(name: string): Promise<void> {
-    const pool = await poolReady;
+    const pool = await filePool();
     await pool.reserveMinimumCapacity(
       (pool.getFileCount() + 1) * FILES_PER_DATABASE,
     );
@@ -64,7 +66,7 @@ const databaseWorker = {
 
   /** Unlinking cuts a pool file back to its header, so no bytes stay. */
   async remove(name: string): Promise<void> {
-    const pool = await poolReady;
+    const pool = await filePool();
     refuseIfOpen(name);
     pool.unlink(databasePath(name));
     pool.unlink(`${databasePath(name)}-journal`);

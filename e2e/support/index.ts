@@ -1,0 +1,8 @@
+export { launchOptions } from './browser';
+export { seedDatabase } from './seedDatabase';
+export {
+  findInBrowserStorage,
+  findInDataDir,
+  isTokenStoreEmpty,
+} from './storage';
+export { expect, test } from './test';

@@ -1,0 +1,61 @@
+import { dirname } from 'node:path';
+import type { Page } from '@playwright/test';
+import {
+  databasePath,
+  POOL_LOCK,
+  POOL_OPTIONS,
+} from '../../src/platform/browser/storageNames';
+import { openSidePage } from './sidePage';
+
+const SQLITE_FOLDER = dirname(
+  require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'),
+);
+
+const IMPORTER = `
+  onmessage = ({ data: { library, lock, options, path, base64 } }) =>
+    navigator.locks
+      .request(lock, async () => {
+        const sqlite = await (await import(library)).default();
+        const pool = await sqlite.installOpfsSAHPoolVfs(options);
+        await pool.reserveMinimumCapacity(pool.getFileCount() + 1);
+        pool.importDb(path, Uint8Array.from(atob(base64), c => c.charCodeAt(0)));
+        pool.pauseVfs();
+      })
+      .then(() => postMessage(null), error => postMessage(String(error)));
+`;
+
+/**
+ * Makes a SQLite file's bytes the app's database of that name, replacing any.
+ * It leaves the app to do so: go to the app's address afterwards.
+ */
+export async function seedDatabase(
+  page: Page,
+  origin: string,
+  name: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  await openSidePage(page, origin, SQLITE_FOLDER);
+  const job = {
+    library: new URL('index.mjs', page.url()).href,
+    lock: POOL_LOCK,
+    options: POOL_OPTIONS,
+    path: databasePath(name),
+    base64: Buffer.from(bytes).toString('base64'),
+  };
+  const failure = await page.evaluate(
+    ([source, message]) =>
+      new Promise<string | null>(resolve => {
+        const script = new Blob([source], { type: 'text/javascript' });
+        const worker = new Worker(URL.createObjectURL(script), {
+          type: 'module',
+        });
+        worker.addEventListener('message', event => resolve(event.data));
+        worker.addEventListener('error', event => resolve(event.message));
+        worker.postMessage(message);
+      }),
+    [IMPORTER, job] as const,
+  );
+  if (failure !== null) {
+    throw new Error(`The database ${name} wasn't seeded: ${failure}`);
+  }
+}

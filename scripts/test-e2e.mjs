@@ -1,0 +1,3 @@
+import { runBrowserTests } from './lib/browserTests.mjs';
+
+process.exitCode = runBrowserTests(process.argv.slice(2));

@@ -11,7 +11,6 @@ export async function openSidePage(
   folder: string,
 ): Promise<void> {
   const address = `${origin}/side-page/`;
-  await page.context().unroute(`${address}**`);
   await page.context().route(`${address}**`, route => {
     const url = route.request().url();
     return url === address

@@ -1,2 +1,11 @@
-await import('./build-server.mjs');
-await import('./build-web.mjs');
+import { build as buildWithVite } from 'vite';
+import { buildServer } from './build-server.mjs';
+import { fromRoot } from './lib/paths.mjs';
+
+await Promise.all([
+  buildServer(),
+  buildWithVite({
+    configFile: fromRoot('web/vite.config.mts'),
+    logLevel: 'warn',
+  }),
+]);

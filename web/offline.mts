@@ -1,8 +1,15 @@
 import type { Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import app from '../app.json' with { type: 'json' };
+import { calls, pages } from '../contract/calls.ts';
 
 const PAGE_COLOR = '#F3F5FA';
+
+/** Any other address opens the stored app, as it does on the server. */
+const serverAddresses = [
+  ...Object.values(calls).map(call => call.path),
+  ...Object.values(pages),
+].map(path => new RegExp(`^${path}([/?]|$)`));
 
 /**
  * The manifest and the service worker. A new version waits until the app's
@@ -27,8 +34,7 @@ export function offline(): Plugin[] {
     workbox: {
       globPatterns: ['**/*.{html,js,css,wasm,svg,png,ttf,woff2}'],
       maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
-      // The app has one address. Every other one is the server's to answer.
-      navigateFallbackAllowlist: [/^\/(\?|$)/],
+      navigateFallbackDenylist: serverAddresses,
       // Lets the very first visit go offline without a reload.
       clientsClaim: true,
     },

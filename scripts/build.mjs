@@ -6,6 +6,8 @@ await Promise.all([
   buildServer(),
   buildWithVite({
     configFile: fromRoot('web/vite.config.mts'),
+    // The config imports the contract, which Node can't load by itself.
+    configLoader: 'runner',
     logLevel: 'warn',
   }),
 ]);

@@ -1,0 +1,168 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { AnswerOf, BodyOf, CallName, User } from '../../contract/calls';
+import {
+  emailSchema,
+  newPasswordSchema,
+  normalizePassword,
+} from '../../contract/credentials';
+import type { ErrorCode } from '../../contract/errors';
+import { accountIdOf, composeToken } from '../../contract/token';
+
+export interface FakeAccount {
+  user: User;
+  password: string;
+  tokens: string[];
+  resetTokens: string[];
+}
+
+export class Refusal extends Error {
+  constructor(readonly code: ErrorCode) {
+    super(code);
+  }
+}
+
+type Handlers = {
+  [Name in CallName]: (request: {
+    body: BodyOf<Name>;
+    token: string;
+  }) => AnswerOf<Name>;
+};
+
+/** The head of the server's list, so that a test can be refused for one. */
+const COMMON_PASSWORDS = ['password', '12345678', 'password123', 'qwertyuiop'];
+
+const secret = () => randomBytes(32).toString('base64url');
+
+function refuse(code: ErrorCode): never {
+  throw new Refusal(code);
+}
+
+function validEmail(typed: string): string {
+  return emailSchema.safeParse(typed).data ?? refuse('invalid_email');
+}
+
+function validPassword(typed: string): string {
+  const password = newPasswordSchema.safeParse(typed).data;
+  return password && !COMMON_PASSWORDS.includes(password)
+    ? password
+    : refuse('weak_password');
+}
+
+function startSession(account: FakeAccount) {
+  const token = composeToken(account.user.id, secret());
+  account.tokens.push(token);
+  return { token, user: account.user };
+}
+
+function requirePassword(account: FakeAccount, typed: string) {
+  if (account.password !== normalizePassword(typed)) {
+    refuse('wrong_password');
+  }
+}
+
+function setPassword(account: FakeAccount, typed: string) {
+  account.password = validPassword(typed);
+  account.tokens = [];
+  account.resetTokens = [];
+}
+
+/** What each call does, on accounts held in memory. It has no rate limits. */
+export class FakeAccounts {
+  all: FakeAccount[] = [];
+
+  find(typedEmail: string): FakeAccount | undefined {
+    const email = emailSchema.safeParse(typedEmail).data;
+    return this.all.find(account => account.user.email === email);
+  }
+
+  remove(id: string) {
+    this.all = this.all.filter(account => account.user.id !== id);
+  }
+
+  /** Returns the function that puts the accounts back as they are now. */
+  backUp(): () => void {
+    const copy = JSON.stringify(this.all);
+    return () => {
+      this.all = JSON.parse(copy);
+    };
+  }
+
+  private isGone(token: string): boolean {
+    const id = accountIdOf(token);
+    return id !== null && !this.all.some(account => account.user.id === id);
+  }
+
+  private bearerOf(token: string): FakeAccount {
+    return (
+      this.all.find(account => account.tokens.includes(token)) ??
+      refuse(this.isGone(token) ? 'account_gone' : 'session_ended')
+    );
+  }
+
+  readonly handlers: Handlers = {
+    signUp: ({ body }) => {
+      const email = validEmail(body.email);
+      const password = validPassword(body.password);
+      if (this.find(email)) {
+        refuse('email_taken');
+      }
+      const user = {
+        id: randomUUID(),
+        email,
+        createdAt: new Date().toISOString(),
+        disclaimerAcceptedAt: null,
+      };
+      const account = { user, password, tokens: [], resetTokens: [] };
+      this.all.push(account);
+      return startSession(account);
+    },
+    signIn: ({ body }) => {
+      const account = this.find(body.email);
+      return account?.password === normalizePassword(body.password)
+        ? startSession(account)
+        : refuse('invalid_credentials');
+    },
+    requestReset: ({ body }) => {
+      this.find(body.email)?.resetTokens.push(secret());
+    },
+    confirmReset: ({ body }) => {
+      const account =
+        this.all.find(each => each.resetTokens.includes(body.token)) ??
+        refuse('invalid_token');
+      setPassword(account, body.password);
+    },
+    signOut: ({ token }) => {
+      const account = this.bearerOf(token);
+      account.tokens = account.tokens.filter(each => each !== token);
+    },
+    readAccount: ({ token }) => ({ user: this.bearerOf(token).user }),
+    acceptDisclaimer: ({ token }) => {
+      const { user } = this.bearerOf(token);
+      user.disclaimerAcceptedAt ??= new Date().toISOString();
+      return { user };
+    },
+    changePassword: ({ body, token }) => {
+      const account = this.bearerOf(token);
+      requirePassword(account, body.currentPassword);
+      setPassword(account, body.newPassword);
+      return startSession(account);
+    },
+    changeEmail: ({ body, token }) => {
+      const account = this.bearerOf(token);
+      const email = validEmail(body.email);
+      requirePassword(account, body.password);
+      if ((this.find(email) ?? account) !== account) {
+        refuse('email_taken');
+      }
+      account.user.email = email;
+      account.resetTokens = [];
+      return { user: account.user };
+    },
+    deleteAccount: ({ token }) => {
+      if (!this.isGone(token)) {
+        this.remove(this.bearerOf(token).user.id);
+      }
+    },
+    health: () => ({ status: 'ok' }),
+  };
+}

@@ -3,6 +3,7 @@ import SQLite, {
   type ResultSet,
   type SQLiteDatabase,
 } from 'react-native-sqlite-storage';
+import { createSerialQueue } from '../domain/serialQueue';
 import type {
   DatabaseFiles,
   SqlConnection,
@@ -87,19 +88,14 @@ async function transact(
 
 function connect(database: NativeDatabase): SqlConnection {
   let isClosed = false;
-  let lastCall: Promise<unknown> = Promise.resolve();
-
   // The library refuses to close during a transaction, and never answers a
   // query that is queued behind a close. So calls take turns here.
+  const queue = createSerialQueue();
+
   function inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
-    const result = lastCall.then(() => {
-      if (isClosed) {
-        throw new Error('The database is closed');
-      }
-      return call();
-    });
-    lastCall = result.catch(() => {});
-    return result;
+    return queue(() =>
+      isClosed ? Promise.reject(new Error('The database is closed')) : call(),
+    );
   }
 
   return {

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BariatricTracker</string>
+    <string name="app_name">Bariatric Tracker</string>
 </resources>

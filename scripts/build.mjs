@@ -1,13 +1,11 @@
+import { tsImport } from 'tsx/esm/api';
 import { build as buildWithVite } from 'vite';
 import { buildServer } from './build-server.mjs';
-import { fromRoot } from './lib/paths.mjs';
+
+// The config imports the contract, which Vite's own loaders warn about.
+const config = await tsImport('../web/vite.config.mts', import.meta.url);
 
 await Promise.all([
   buildServer(),
-  buildWithVite({
-    configFile: fromRoot('web/vite.config.mts'),
-    // The config imports the contract, which Node can't load by itself.
-    configLoader: 'runner',
-    logLevel: 'warn',
-  }),
+  buildWithVite({ ...config.default, configFile: false, logLevel: 'warn' }),
 ]);

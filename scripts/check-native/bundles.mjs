@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { statSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { outputOf, reactNative, scratch } from './commands.mjs';
+import {
+  absolute,
+  assertNone,
+  exists,
+  readCode,
+  readJson,
+  withoutComments,
+} from './files.mjs';
+
+const HERMESC = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+}[process.platform];
+
+const MISSING_FROM_HERMES =
+  /\bIntl\.(PluralRules|RelativeTimeFormat|ListFormat|Segmenter|DisplayNames|DurationFormat)\b/;
+const PARTIAL_ON_PHONES = /\bnew URL(SearchParams)?\(/;
+const BROWSER_GLOBAL =
+  /(?<![\w.])((document|window|navigator)\.[a-z]\w+|localStorage|sessionStorage|indexedDB|crypto\.subtle)/;
+const NOT_FOR_PHONES =
+  /^(web|server|__tests__|src\/platform\/browser)\/|^src\/.*\.web\.|node_modules\/(react-native-web|react-dom|@sqlite\.org|barcode-detector|idb-keyval|comlink)\//;
+
+const bundlePath = platform => join(scratch, `${platform}.bundle`);
+
+/** Each bundled module's path and code, from the source map. */
+function modulesOf(platform) {
+  const { sources, sourcesContent } = readJson(`${bundlePath(platform)}.map`);
+  return sources.map((source, index) => ({
+    path: relative(absolute('.'), source).replaceAll('\\', '/'),
+    code: withoutComments(sourcesContent[index] ?? ''),
+  }));
+}
+
+const ownCodeOf = platform =>
+  modulesOf(platform).filter(({ path }) =>
+    /^(?!node_modules).*\.[jt]sx?$/.test(path),
+  );
+
+function uses(modules, pattern) {
+  return modules.flatMap(({ path, code }) => {
+    const found = pattern.exec(code);
+    return found ? [`${path} uses ${found[0]}`] : [];
+  });
+}
+
+const checksFor = platform => ({
+  [`${platform} builds for release`]() {
+    const bundle = bundlePath(platform);
+    // As in a real Hermes build, minifying is left to the bytecode compiler.
+    reactNative(
+      'cli.js',
+      ...['bundle', '--platform', platform, '--entry-file', 'index.js'],
+      ...['--dev', 'false', '--minify', 'false', '--max-workers', '2'],
+      ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
+    );
+  },
+
+  [`${platform} compiles to Hermes bytecode`]() {
+    const bytecode = `${bundlePath(platform)}.hbc`;
+    outputOf(absolute(`node_modules/hermes-compiler/hermesc/${HERMESC}`), [
+      ...['-emit-binary', '-O', '-w', '-out', bytecode, bundlePath(platform)],
+    ]);
+    assert.ok(statSync(bytecode).size > 0);
+  },
+
+  [`${platform} holds this build's settings`]() {
+    assert.deepEqual(
+      modulesOf(platform)
+        .map(({ path }) => path)
+        .filter(path => path.startsWith('settings.')),
+      [exists('settings.json') ? 'settings.json' : 'settings.example.json'],
+    );
+  },
+
+  [`${platform} uses nothing that Node has and Hermes lacks`]() {
+    assertNone([
+      ...uses(modulesOf(platform), MISSING_FROM_HERMES),
+      ...uses(ownCodeOf(platform), PARTIAL_ON_PHONES),
+    ]);
+  },
+
+  [`${platform} holds no browser, server or test code`]() {
+    assertNone([
+      ...modulesOf(platform)
+        .map(({ path }) => path)
+        .filter(path => NOT_FOR_PHONES.test(path)),
+      ...uses(ownCodeOf(platform), BROWSER_GLOBAL),
+    ]);
+  },
+});
+
+export const bundleChecks = {
+  'random numbers are set up before anything else loads'() {
+    assert.match(
+      readCode('index.js'),
+      /^\s*import 'react-native-get-random-values';/,
+    );
+  },
+  ...checksFor('android'),
+  ...checksFor('ios'),
+};

@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { join } from 'node:path';
+import { linkedLibraries, reactNative, scratch } from './commands.mjs';
+import {
+  absolute,
+  assertHas,
+  assertNone,
+  exists,
+  filesUnder,
+  readCode,
+  readJson,
+  readText,
+  readXml,
+} from './files.mjs';
+
+const gradleFileOf = ({ platforms }) =>
+  `${platforms.android.sourceDir}/build.gradle`;
+const offending = test =>
+  linkedLibraries()
+    .filter(test)
+    .map(({ name }) => name);
+
+function hasNativeCode(name) {
+  return ['android', 'platforms/android'].some(folder =>
+    exists(`node_modules/${name}/${folder}/build.gradle`),
+  );
+}
+
+function checkCodegen(platform) {
+  const output = join(scratch, `codegen-${platform}`);
+  reactNative(
+    'scripts/generate-codegen-artifacts.js',
+    ...['--path', absolute('.'), '--targetPlatform', platform],
+    ...['--outputPath', output, '--forceOutputPath'],
+  );
+  const generated = filesUnder(output, /\.h$/).join('\n');
+  assertNone(
+    offending(({ root }) => {
+      const config = readJson(`${root}/package.json`).codegenConfig;
+      return config?.name && !generated.includes(config.name);
+    }),
+  );
+}
+
+export const libraryChecks = {
+  'each native library links on both platforms'() {
+    const { dependencies, devDependencies } = readJson('package.json');
+    const native = Object.keys({ ...dependencies, ...devDependencies }).filter(
+      hasNativeCode,
+    );
+    const linked = linkedLibraries().filter(
+      ({ platforms }) => platforms.android && platforms.ios,
+    );
+    assert.deepEqual(linked.map(({ name }) => name).sort(), native.sort());
+  },
+
+  'each patch is for the installed version'() {
+    assertNone(
+      filesUnder('patches', /\.patch$/).filter(path => {
+        const [, name, version] = /^patches\/(.+)\+(.+)\.patch$/.exec(path);
+        const folder = `node_modules/${name.replace('+', '/')}`;
+        return readJson(`${folder}/package.json`).version !== version;
+      }),
+    );
+  },
+
+  'none names jcenter(), which Gradle 9 removed'() {
+    assertNone(
+      offending(library =>
+        readCode(gradleFileOf(library)).includes('jcenter()'),
+      ),
+    );
+  },
+
+  'each has one Android namespace, from Gradle or its manifest'() {
+    assertNone(
+      offending(library => {
+        const manifest = `${library.platforms.android.sourceDir}/src/main/AndroidManifest.xml`;
+        const namespaces = [
+          /namespace\s*=?\s*["'](.+?)["']/.exec(
+            readCode(gradleFileOf(library)),
+          )?.[1],
+          readXml(manifest).manifest[0].package,
+        ];
+        return new Set(namespaces.filter(Boolean)).size !== 1;
+      }),
+    );
+  },
+
+  'the PDF library does not log the report'() {
+    const leaks = /Log\.\w\(.*\$\{?(options|html|mHtml)/;
+    assertNone(
+      filesUnder(
+        'node_modules/react-native-html-to-pdf/android/src',
+        /\.kt$/,
+      ).filter(path => leaks.test(readText(path))),
+    );
+  },
+
+  'the share library can hand out files from the cache folder'() {
+    const { paths } = readXml(
+      'node_modules/react-native-share/android/src/main/res/xml/share_download_paths.xml',
+    );
+    assert.equal(paths[0]['cache-path'][0].path, '/');
+  },
+
+  'the notifier restores reminders after a restart'() {
+    assertHas(
+      'node_modules/react-native-notify-kit/android/src/main/AndroidManifest.xml',
+      'app.notifee.core.RebootBroadcastReceiver',
+      'android.intent.action.BOOT_COMPLETED',
+    );
+  },
+
+  'codegen covers each of them for Android': () => checkCodegen('android'),
+  'codegen covers each of them for iOS': () => checkCodegen('ios'),
+};

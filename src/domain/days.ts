@@ -27,6 +27,12 @@ export function instantOf(day: Day, time: ClockTime): number {
   return parseISO(`${day}T${time}`).getTime();
 }
 
+/** This time of day, on the given day or else today. */
+export function nowOn(day?: Day): number {
+  const now = Date.now();
+  return !day || day === dayOf(now) ? now : instantOf(day, clockTimeOf(now));
+}
+
 export function startOf(day: Day): number {
   return parseISO(day).getTime();
 }

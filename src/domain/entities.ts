@@ -3,9 +3,7 @@ import type { Day } from './days';
 // Weights are kilograms, heights centimetres, and instants milliseconds since
 // 1970. Nothing is rounded until it is shown.
 
-export const unitSystems = ['metric', 'imperial'] as const;
-export type UnitSystem = (typeof unitSystems)[number];
-
+export type UnitSystem = 'metric' | 'imperial';
 export type ThemeChoice = 'system' | 'light' | 'dark';
 export type Accent = 'blue' | 'teal' | 'violet' | 'rose';
 export type HomeCard = 'intake' | 'body' | 'guide' | 'quickLog';

@@ -1,22 +1,23 @@
-import type { Goals, IntakeTotals } from './entities';
+import type { Goals, IntakeTotals, Nutrition } from './entities';
 import { formatNumber } from './numbers';
 
-export interface Nutrient {
-  key: keyof IntakeTotals;
+export interface Nutrient<Key = keyof IntakeTotals> {
+  key: Key;
   goalKey: keyof Goals;
   label: string;
   unit: string;
   decimals: number;
 }
 
-export const nutrients: readonly Nutrient[] = [
-  {
-    key: 'waterMl',
-    goalKey: 'waterGoalMl',
-    label: 'Water',
-    unit: 'ml',
-    decimals: 0,
-  },
+export const water: Nutrient = {
+  key: 'waterMl',
+  goalKey: 'waterGoalMl',
+  label: 'Water',
+  unit: 'ml',
+  decimals: 0,
+};
+
+export const foodNutrients: readonly Nutrient<keyof Nutrition>[] = [
   {
     key: 'calories',
     goalKey: 'calorieGoal',
@@ -39,6 +40,8 @@ export const nutrients: readonly Nutrient[] = [
     decimals: 1,
   },
 ];
+
+export const nutrients: readonly Nutrient[] = [water, ...foodNutrients];
 
 /** "50/60 g" against a goal, and "50 g" without one. */
 export function formatAmount(

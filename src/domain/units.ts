@@ -39,3 +39,8 @@ export function formatHeight(cm: number, units: UnitSystem): string {
   const { feet, inches } = toFeetAndInches(cm);
   return `${feet} ft ${inches} in`;
 }
+
+export const unitSystemNames: Record<UnitSystem, string> = {
+  metric: 'Metric (kg, cm)',
+  imperial: 'Imperial (lb, ft)',
+};

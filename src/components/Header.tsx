@@ -1,0 +1,53 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { space, TOUCH_TARGET } from '../theme/sizes';
+import { themedStyles } from '../theme/ThemeProvider';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  /** An icon button for the right-hand corner. */
+  action?: ReactNode;
+}
+
+export function Header({ title, action }: Props): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const state = navigation.getState();
+  const isPushed = state?.type === 'stack' && state.routes[0].key !== route.key;
+  return (
+    <View style={styles.header}>
+      <View style={styles.corner}>
+        {isPushed && (
+          <IconButton
+            label="Back"
+            icon={ChevronLeft}
+            onPress={navigation.goBack}
+          />
+        )}
+      </View>
+      <Text role="heading" variant="title" centred capped style={styles.title}>
+        {title}
+      </Text>
+      <View style={styles.corner}>{action}</View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 54,
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colours.border,
+    backgroundColor: colours.header,
+  },
+  corner: { width: TOUCH_TARGET },
+  title: { flex: 1 },
+}));

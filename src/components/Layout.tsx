@@ -1,0 +1,92 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { space } from '../theme/sizes';
+import { themedStyles } from '../theme/ThemeProvider';
+import { Text } from './Text';
+
+interface Props {
+  children: ReactNode;
+  gap?: keyof typeof space;
+}
+
+/** One under another. */
+export function Stack({
+  children,
+  gap = 'gap',
+  grow,
+  centred,
+}: Props & { grow?: boolean; centred?: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        { gap: space[gap] },
+        grow && styles.grow,
+        centred && styles.centred,
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** On one line. `spread` pushes the ends apart, and wraps if they don't fit. */
+export function Row({
+  children,
+  gap = 'sm',
+  spread,
+}: Props & { spread?: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      style={[styles.row, { columnGap: space[gap] }, spread && styles.spread]}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Equal columns, which stack when text is large. */
+export function Columns({ children, gap = 'gap' }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.columns, { gap: space[gap] }]}>
+      {Children.map(
+        children,
+        child => child && <View style={styles.column}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+}
+
+/** A heading with a rule running from it to the edge. */
+export function SectionTitle({ children }: { children: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.sectionTitle]}>
+      <Text role="heading" aria-level={2} variant="label" tone="muted">
+        {children}
+      </Text>
+      <View style={[styles.divider, styles.grow]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours, largeText }) => ({
+  grow: { flex: 1 },
+  centred: { alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  spread: {
+    justifyContent: 'space-between',
+    flexWrap: 'wrap',
+    rowGap: space.xs,
+  },
+  columns: { flexDirection: largeText ? 'column' : 'row' },
+  column: largeText ? {} : { flex: 1 },
+  divider: { height: 1, backgroundColor: colours.border },
+  sectionTitle: { gap: space.sm, marginTop: space.sm },
+}));

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { QueryResult } from '../hooks/useQuery';
+import { space } from '../theme/sizes';
+import { useTheme } from '../theme/ThemeProvider';
+import { Button } from './Button';
+import { Notice } from './Notice';
+
+export function Spinner(): ReactElement {
+  const { colours } = useTheme();
+  return (
+    <View style={styles.spinner}>
+      <ActivityIndicator aria-label="Loading" color={colours.figure} />
+    </View>
+  );
+}
+
+interface Props<Data> {
+  query: QueryResult<Data>;
+  children(data: Data): ReactNode;
+}
+
+/** Draws a query's answer, or its failure with a way to try again. */
+export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
+  if (query.failure !== null) {
+    return (
+      <Notice kind="error" message={query.failure}>
+        <Button variant="secondary" label="Retry" onPress={query.retry} />
+      </Notice>
+    );
+  }
+  return query.data === undefined ? <Spinner /> : children(query.data);
+}
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
+});

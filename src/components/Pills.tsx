@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius, space, TOUCH_TARGET } from '../theme/sizes';
+import { themedStyles } from '../theme/ThemeProvider';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface PillsProps<Value extends string> {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  /** Each value with its words, in the order shown. */
+  options: Readonly<Record<Value, string>>;
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+}
+
+export function Pills<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: PillsProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {(Object.keys(options) as Value[]).map(option => (
+        <Touchable
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          style={styles.target}
+        >
+          <View style={[styles.pill, option === value && styles.selected]}>
+            <Text
+              variant="label"
+              tone={option === value ? 'onFill' : 'muted'}
+              centred
+            >
+              {options[option]}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: TOUCH_TARGET / 2 + 1,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.card,
+  },
+  target: { flexGrow: 1, maxWidth: '100%', padding: space.xs },
+  pill: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+  },
+  selected: { backgroundColor: colours.pill },
+}));

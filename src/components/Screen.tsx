@@ -1,0 +1,73 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../theme/sizes';
+import { themedStyles, useTheme } from '../theme/ThemeProvider';
+import { Header } from './Header';
+
+interface Props {
+  /** Without one there is no header. */
+  title?: string;
+  headerAction?: ReactNode;
+  /** Pinned under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a list or map that fills the space itself. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  headerAction,
+  footer,
+  scroll = true,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const statusBar = {
+    height: insets.top,
+    backgroundColor: title ? colours.header : colours.background,
+  };
+  return (
+    // The header is inside, so that no offset for it has to be measured.
+    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+      <View style={statusBar} />
+      {title !== undefined && <Header title={title} action={headerAction} />}
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={screenContent.padded}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {!isAboveTabs && <View style={{ height: insets.bottom }} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+export const screenContent = StyleSheet.create({
+  padded: { flexGrow: 1, gap: space.gap, padding: space.gutter },
+});
+
+const useStyles = themedStyles(({ colours }) => ({
+  screen: { flex: 1, backgroundColor: colours.background },
+  fill: { flex: 1 },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.gap,
+  },
+}));

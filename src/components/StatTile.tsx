@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Card } from './Card';
+import { IconChip, type Glyph } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  icon: Glyph;
+  label: string;
+  value: string;
+  detail: string;
+  tone?: 'figure' | 'highlight';
+}
+
+export function StatTile({
+  icon,
+  label,
+  value,
+  detail,
+  tone = 'figure',
+}: Props): ReactElement {
+  return (
+    <Card grow>
+      <Row>
+        <IconChip glyph={icon} tone={tone} />
+        <Text variant="smallCaps" tone="muted">
+          {label}
+        </Text>
+      </Row>
+      <Text variant="figure" tone={tone}>
+        {value}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {detail}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { formatDay } from '../../domain/days';
+import { MomentPicker } from '../../platform/MomentPicker';
+import type { MomentPickerProps } from '../../platform/momentPickerProps';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { useFieldBox } from './Field';
+
+interface Props extends Omit<MomentPickerProps, 'dark' | 'children' | 'style'> {
+  invalid?: boolean;
+}
+
+/** Shows a date or a time, and opens its picker. */
+export function MomentChip({ invalid, ...picker }: Props): ReactElement {
+  const box = useFieldBox();
+  const { scheme } = useTheme();
+  const { mode, value } = picker;
+  const shown = mode === 'date' && value ? formatDay(value) : value;
+  return (
+    <MomentPicker
+      {...picker}
+      dark={scheme === 'dark'}
+      style={[box.box, invalid && box.invalid]}
+    >
+      <Icon glyph={mode === 'date' ? CalendarDays : Clock} tone="muted" />
+      <Text variant="button" tone={value ? 'text' : 'muted'}>
+        {shown || 'Not set'}
+      </Text>
+    </MomentPicker>
+  );
+}

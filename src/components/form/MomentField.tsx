@@ -1,0 +1,52 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useToday } from '../../hooks/useClock';
+import { IconButton } from '../Button';
+import { Row, Stack } from '../Layout';
+import { Field, type Binding } from './Field';
+import { MomentChip } from './MomentChip';
+
+interface Props<Input extends FieldValues> extends Binding<Input, string> {
+  mode: 'date' | 'time';
+  label: string;
+  /** Keeps the picker from offering days after today. */
+  pastOnly?: boolean;
+  /** Adds a button that empties the field. */
+  optional?: boolean;
+}
+
+export function MomentField<Input extends FieldValues>({
+  control,
+  name,
+  mode,
+  label,
+  pastOnly,
+  optional,
+}: Props<Input>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const today = useToday();
+  return (
+    <Field label={label} error={fieldState.error?.message}>
+      <Row>
+        <Stack grow>
+          <MomentChip
+            mode={mode}
+            label={label}
+            value={field.value}
+            latest={pastOnly ? today : undefined}
+            invalid={fieldState.invalid}
+            onChange={field.onChange}
+          />
+        </Stack>
+        {optional && field.value !== '' && (
+          <IconButton
+            label={`Clear ${label.toLowerCase()}`}
+            icon={X}
+            onPress={() => field.onChange('')}
+          />
+        )}
+      </Row>
+    </Field>
+  );
+}

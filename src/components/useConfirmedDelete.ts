@@ -1,0 +1,35 @@
+import { useCallback } from 'react';
+import { explain } from '../domain/failures';
+import { useDialog } from './Dialog';
+
+export interface Deletion {
+  /** What will go, as it reads in "Delete …?". */
+  what: string;
+  remove(): Promise<void>;
+}
+
+/** Asks, deletes, and shows a failure. Resolves with whether it is gone. */
+export function useConfirmedDelete(): (deletion: Deletion) => Promise<boolean> {
+  const ask = useDialog();
+  return useCallback(
+    async ({ what, remove }) => {
+      const choice = await ask({
+        title: `Delete ${what}?`,
+        message: 'This cannot be undone.',
+        choices: { Delete: 'destructive' },
+      });
+      if (choice === null) {
+        return false;
+      }
+      try {
+        await remove();
+        return true;
+      } catch (error) {
+        const message = explain(error, 'The cause');
+        await ask({ title: 'Not deleted', message, dismissLabel: 'OK' });
+        return false;
+      }
+    },
+    [ask],
+  );
+}

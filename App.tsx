@@ -1,6 +1,16 @@
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AccountContext } from './src/hooks/useAccount';
+import { AppRoot } from './src/navigation/AppRoot';
+import { createDeviceAccount } from './src/services/deviceAccount';
 
 export default function App(): ReactElement {
-  return <Text>Bariatric Tracker</Text>;
+  const [account] = useState(createDeviceAccount);
+  return (
+    <SafeAreaProvider>
+      <AccountContext value={account}>
+        <AppRoot />
+      </AccountContext>
+    </SafeAreaProvider>
+  );
 }

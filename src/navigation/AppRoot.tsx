@@ -1,0 +1,52 @@
+import { useEffect, type ReactElement } from 'react';
+import type { Session } from '../account/signInMachine';
+import type { Settings } from '../domain/entities';
+import { useAccount, useSignInState } from '../hooks/useAccount';
+import { SessionContext, useSession, useSettings } from '../hooks/useSession';
+import { onResume } from '../platform/onResume';
+import { ThemeProvider } from '../theme/ThemeProvider';
+import { StageNavigator } from './StageNavigator';
+import type { Stage } from './stages';
+
+function stageOf(session: Session, settings: Settings): Stage {
+  if (settings.disclaimerAcceptedAt === null) {
+    return 'disclaimer';
+  }
+  if (session.recordsOnOffer) {
+    return 'keepRecords';
+  }
+  return settings.onboardedAt === null ? 'onboarding' : 'ready';
+}
+
+function SignedIn(): ReactElement {
+  const settings = useSettings();
+  return (
+    <ThemeProvider choice={settings.theme} accent={settings.accent}>
+      <StageNavigator stage={stageOf(useSession(), settings)} />
+    </ThemeProvider>
+  );
+}
+
+/** Follows the account's state from launch to the tabs. */
+export function AppRoot(): ReactElement {
+  const account = useAccount();
+  const state = useSignInState();
+
+  useEffect(() => {
+    account.launch();
+    return onResume(account.resume);
+  }, [account]);
+
+  if (state.phase === 'signedIn') {
+    return (
+      <SessionContext key={state.session.accountId} value={state.session}>
+        <SignedIn />
+      </SessionContext>
+    );
+  }
+  return (
+    <ThemeProvider>
+      <StageNavigator stage={state.phase === 'working' ? null : state.phase} />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import House from 'lucide-react-native/icons/house';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, type Glyph } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { space } from '../theme/sizes';
+import { themedStyles } from '../theme/ThemeProvider';
+import type { TabParams } from './routes';
+
+const glyphs: Record<keyof TabParams, Glyph> = {
+  Home: House,
+  Metrics: ChartNoAxesColumn,
+  Guide: CalendarCheck,
+  Resources: BookOpen,
+  More: Ellipsis,
+};
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const selected = index === state.index;
+          const tone = selected ? 'figure' : 'inactiveTab';
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon
+                glyph={glyphs[name as keyof TabParams]}
+                tone={tone}
+                size="large"
+              />
+              <Text variant="tab" tone={tone} capped>
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  bar: {
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+    backgroundColor: colours.tabBar,
+  },
+  tabs: { flexDirection: 'row' },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+}));

@@ -1,0 +1,37 @@
+import {
+  getPathFromState,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import type { StackParams } from './routes';
+
+const prefixes = ['bariatrictracker://'];
+
+/** Before the tabs, links lead nowhere and the last account's address is dropped. */
+export const noLinks: LinkingOptions<StackParams> = {
+  prefixes,
+  getStateFromPath: () => undefined,
+  getPathFromState: () => '/',
+};
+
+export const links: LinkingOptions<StackParams> = {
+  prefixes,
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          Metrics: 'metrics',
+          Guide: 'guide',
+          Resources: 'resources',
+          More: 'more',
+        },
+      },
+      Settings: 'settings',
+    },
+  },
+  // Routes carry whole records, which must stay out of the address bar: a
+  // browser keeps that in its history and sends it to the server on a reload.
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).split('?')[0],
+};

@@ -1,0 +1,50 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { BlockedScreen } from '../screens/account/BlockedScreen';
+import { ChangeEmailScreen } from '../screens/account/ChangeEmailScreen';
+import { ChangePasswordScreen } from '../screens/account/ChangePasswordScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { DisclaimerScreen } from '../screens/account/DisclaimerScreen';
+import { EraseRecordsScreen } from '../screens/account/EraseRecordsScreen';
+import { KeepRecordsScreen } from '../screens/account/KeepRecordsScreen';
+import { LeftRecordsScreen } from '../screens/account/LeftRecordsScreen';
+import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
+import { WelcomeScreen } from '../screens/account/WelcomeScreen';
+import { MeasurementFormScreen } from '../screens/body/MeasurementFormScreen';
+import { IntakeFormScreen } from '../screens/intake/IntakeFormScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { StackParams } from './routes';
+import { Tabs } from './Tabs';
+
+export const RootStack = createNativeStackNavigator<StackParams>();
+const { Screen } = RootStack;
+
+/** Only one stage's screens exist at a time, so no link or Back can skip one. */
+export const stages = {
+  blocked: <Screen name="Blocked" component={BlockedScreen} />,
+  signedOut: (
+    <>
+      <Screen name="Welcome" component={WelcomeScreen} />
+      <Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Screen name="LeftRecords" component={LeftRecordsScreen} />
+      <Screen name="EraseRecords" component={EraseRecordsScreen} />
+    </>
+  ),
+  disclaimer: <Screen name="Disclaimer" component={DisclaimerScreen} />,
+  keepRecords: <Screen name="KeepRecords" component={KeepRecordsScreen} />,
+  onboarding: <Screen name="Onboarding" component={OnboardingScreen} />,
+  ready: (
+    <>
+      <Screen name="Tabs" component={Tabs} />
+      <Screen name="MeasurementForm" component={MeasurementFormScreen} />
+      <Screen name="IntakeForm" component={IntakeFormScreen} />
+      <Screen name="Settings" component={SettingsScreen} />
+      <Screen name="ChangeEmail" component={ChangeEmailScreen} />
+      <Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </>
+  ),
+} satisfies Record<string, ReactElement>;
+
+export type Stage = keyof typeof stages;

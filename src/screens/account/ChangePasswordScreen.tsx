@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useDialog } from '../../components/Dialog';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { passwordChangeRule } from '../../domain/forms/account';
+import { useAccount } from '../../hooks/useAccount';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { NEW_PASSWORD_HINT } from './CredentialsCard';
+
+export function ChangePasswordScreen({
+  navigation,
+}: ScreenProps<'ChangePassword'>): ReactElement {
+  const ask = useDialog();
+  const form = useCheckedForm({
+    rule: passwordChangeRule,
+    initial: { currentPassword: '', newPassword: '' },
+    onSubmit: useAccount().changePassword,
+    refusalFields: {
+      wrong_password: 'currentPassword',
+      weak_password: 'newPassword',
+    },
+  });
+  const confirmAndLeave = async (): Promise<void> => {
+    await ask({
+      title: 'Password changed',
+      message: 'Any other phone signed in to this account is now signed out.',
+      dismissLabel: 'OK',
+    });
+    navigation.goBack();
+  };
+  return (
+    <FormScreen title="Change password" form={form} onSaved={confirmAndLeave}>
+      <TextField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        kind="password"
+      />
+      <TextField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        kind="newPassword"
+        hint={NEW_PASSWORD_HINT}
+        onSubmit={form.submit.run}
+      />
+    </FormScreen>
+  );
+}

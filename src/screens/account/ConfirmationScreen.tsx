@@ -1,0 +1,73 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement, ReactNode } from 'react';
+import { CONFIRMATION_WORD } from '../../../contract/confirmation';
+import { Bullets } from '../../components/Bullets';
+import { Card } from '../../components/Card';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { IconChip } from '../../components/Icon';
+import { Row } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { confirmationRule } from '../../domain/forms/account';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+
+const RECORDS = [
+  'Your weights, intake and saved foods',
+  'Your appointments, tests and reminders',
+  'Your program, contacts, medications and surgery details',
+  'Your settings, and any export files still in the app',
+];
+
+interface Props {
+  /** Also the label of the button. */
+  title: string;
+  /** What goes besides the records. */
+  alsoErased?: string[];
+  erase(typed: string): Promise<void>;
+  children: ReactNode;
+}
+
+/** Lists what will go, and erases it once DELETE is typed. */
+export function ConfirmationScreen({
+  title,
+  alsoErased = [],
+  erase,
+  children,
+}: Props): ReactElement {
+  const form = useCheckedForm({
+    rule: confirmationRule,
+    initial: { word: '' },
+    onSubmit: ({ word }) => erase(word),
+    attempt: 'Nothing was erased',
+  });
+  return (
+    <Screen
+      title={title}
+      footer={
+        <SubmitButton
+          action={form.submit}
+          label={title}
+          variant="destructive"
+        />
+      }
+    >
+      <Card>
+        <Row gap="gap">
+          <IconChip glyph={Trash} tone="error" />
+          <Text role="heading" aria-level={2} variant="heading">
+            This will be erased for good
+          </Text>
+        </Row>
+        <Bullets items={[...alsoErased, ...RECORDS]} />
+      </Card>
+      {children}
+      <TextField
+        control={form.control}
+        name="word"
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        kind="capitals"
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Columns } from '../../components/Layout';
+import type { DeviceAccount } from '../../data/device';
+import { useAccount } from '../../hooks/useAccount';
+
+/** What can be done with a signed-out account's records. */
+export function LeftAccountActions({
+  leftAccount: { id: accountId, maskedEmail, deletion },
+}: {
+  leftAccount: DeviceAccount;
+}): ReactElement {
+  const navigation = useNavigation();
+  const account = useAccount();
+  if (deletion === 'confirmed') {
+    return (
+      <Button variant="secondary" label="Retry" onPress={account.resume} />
+    );
+  }
+  const gone = deletion === 'gone';
+  return (
+    <Columns>
+      <Button
+        variant="secondary"
+        label="Erase records"
+        spokenLabel={`Erase records of ${maskedEmail}`}
+        onPress={() =>
+          navigation.navigate('EraseRecords', { accountId, maskedEmail, gone })
+        }
+      />
+    </Columns>
+  );
+}

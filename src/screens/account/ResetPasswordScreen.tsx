@@ -1,0 +1,59 @@
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { TextField } from '../../components/form/TextField';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { emailOnlyRule } from '../../domain/forms/account';
+import { useAccount } from '../../hooks/useAccount';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ResetPasswordScreen({
+  navigation,
+  route,
+}: ScreenProps<'ResetPassword'>): ReactElement {
+  const account = useAccount();
+  const form = useCheckedForm({
+    rule: emailOnlyRule,
+    initial: { email: route.params.email },
+    onSubmit: ({ email }) => account.requestReset(email),
+    attempt: 'No link was sent',
+  });
+
+  if (form.finished) {
+    return (
+      <Screen
+        title="Reset password"
+        footer={<Button label="Back to sign in" onPress={navigation.goBack} />}
+      >
+        <EmptyState icon={MailCheck} title="Check your email" />
+        <Notice
+          kind="news"
+          message={`If ${form.getValues('email').trim()} has an account, a link is on its way. It works once, for 30 minutes.`}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Reset password"
+      footer={<SubmitButton action={form.submit} label="Send reset link" />}
+    >
+      <Text tone="muted">
+        We'll mail you a link to choose a new password. The records on this
+        phone stay as they are.
+      </Text>
+      <TextField
+        control={form.control}
+        name="email"
+        label="Email"
+        kind="username"
+        onSubmit={form.submit.run}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import type { Departure } from '../../account/signInMachine';
+import { Notice } from '../../components/Notice';
+import type { DeviceAccount } from '../../data/device';
+import { useSignInState } from '../../hooks/useAccount';
+import { LeftAccountActions } from './LeftAccountActions';
+
+const departures: Record<Departure, string> = {
+  sessionEnded:
+    'You were signed out, perhaps because your password changed. Your records are still on this phone. Sign in to see them.',
+  deletionRefused:
+    'Your account was not deleted, because your sign-in had ended. Sign in, then delete it again.',
+  accountDeleted: 'Your account and its records on this phone were deleted.',
+  recordsErased: 'Those records were erased from this phone.',
+};
+
+function warningFor({ deletion, maskedEmail }: DeviceAccount): string | null {
+  return {
+    none: null,
+    asked: `The deletion of ${maskedEmail} wasn't confirmed, so its records are still on this phone. Sign in to check whether the account remains.`,
+    confirmed: `The records of ${maskedEmail} couldn't be fully erased yet. The app will keep trying.`,
+    gone: `The account ${maskedEmail} no longer exists on our server. Its records are still on this phone. A new account with the same email can keep them.`,
+  }[deletion];
+}
+
+/** Why the user is on Welcome, and what is unsettled about any account here. */
+export function WelcomeNotices(): ReactElement | null {
+  const state = useSignInState();
+  if (state.phase !== 'signedOut') {
+    return null;
+  }
+  const { departure, accounts } = state;
+  const claimsErasure =
+    departure === 'accountDeleted' || departure === 'recordsErased';
+  const isUntrue =
+    claimsErasure && accounts.some(each => each.deletion === 'confirmed');
+  return (
+    <>
+      {departure && !isUntrue && (
+        <Notice kind="news" message={departures[departure]} />
+      )}
+      {accounts.map(each => (
+        <Notice key={each.id} kind="warning" message={warningFor(each)}>
+          <LeftAccountActions leftAccount={each} />
+        </Notice>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { Fragment, type ReactElement } from 'react';
+import { DayHeading } from '../../components/DayHeading';
+import { Screen } from '../../components/Screen';
+import type { HomeCard } from '../../domain/entities';
+import { useToday } from '../../hooks/useClock';
+import { useSettings } from '../../hooks/useSession';
+import { UnconfirmedDeletionBanner } from '../account/UnconfirmedDeletionBanner';
+import { IntakeTotalsCard } from '../intake/IntakeTotalsCard';
+import { LatestBody } from './LatestBody';
+import { QuickLog } from './QuickLog';
+
+export function HomeScreen(): ReactElement {
+  const today = useToday();
+  const cards: Record<HomeCard, ReactElement | null> = {
+    intake: <IntakeTotalsCard day={today} />,
+    quickLog: <QuickLog />,
+    body: <LatestBody />,
+    guide: null,
+  };
+  return (
+    <Screen title="Home">
+      <UnconfirmedDeletionBanner />
+      <DayHeading day={today} />
+      {useSettings().homeOrder.map(card => (
+        <Fragment key={card}>{cards[card]}</Fragment>
+      ))}
+    </Screen>
+  );
+}

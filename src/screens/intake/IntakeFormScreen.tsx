@@ -1,0 +1,115 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/form/Field';
+import { FormScreen } from '../../components/form/FormScreen';
+import { MomentField } from '../../components/form/MomentField';
+import { PillsField } from '../../components/form/PillsField';
+import { TextField } from '../../components/form/TextField';
+import { Columns } from '../../components/Layout';
+import { saveIntakeEntry } from '../../data/intake';
+import { nowOn } from '../../domain/days';
+import {
+  blankIntakeInput,
+  intakeInputOf,
+  intakeRule,
+  intakeTypeNames,
+} from '../../domain/forms/intake';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useRecordId } from '../../hooks/useRecordId';
+import { useRecords } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+import { intakeDeletion } from './intakeDeletion';
+import { NutritionFields } from './NutritionFields';
+
+/** Half a cup, a cup and a small bottle. */
+const USUAL_AMOUNTS_ML = ['125', '250', '500'];
+
+export function IntakeFormScreen({
+  route,
+}: ScreenProps<'IntakeForm'>): ReactElement {
+  const { type, day, stored } = route.params;
+  const records = useRecords();
+  const id = useRecordId(stored);
+  const [shownAt] = useState(() => stored?.at ?? nowOn(day));
+  const form = useCheckedForm({
+    rule: intakeRule(shownAt),
+    initial: stored ? intakeInputOf(stored) : blankIntakeInput(type, shownAt),
+    onSubmit: entry => saveIntakeEntry(records, { ...entry, id }),
+  });
+  const { control } = form;
+  const chosenType = form.watch('type');
+
+  return (
+    <FormScreen
+      title={stored ? 'Edit entry' : `Log ${chosenType}`}
+      form={form}
+      deletion={stored && intakeDeletion(records, stored)}
+    >
+      <PillsField
+        control={control}
+        name="type"
+        label="Type"
+        options={intakeTypeNames}
+      />
+      {chosenType === 'water' && !stored && (
+        <Field label="Save in one tap">
+          <Columns gap="sm">
+            {USUAL_AMOUNTS_ML.map(amount => (
+              <Button
+                key={amount}
+                variant="secondary"
+                label={`${amount} ml`}
+                onPress={() => {
+                  form.setValue('amountMl', amount);
+                  form.submit.run();
+                }}
+              />
+            ))}
+          </Columns>
+        </Field>
+      )}
+      {chosenType === 'water' && (
+        <TextField
+          control={control}
+          name="amountMl"
+          label="Amount"
+          unit="ml"
+          kind="decimal"
+          onSubmit={form.submit.run}
+        />
+      )}
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder={intakeTypeNames[chosenType]}
+      />
+      {chosenType === 'food' && (
+        <TextField
+          control={control}
+          name="servings"
+          label="Amount"
+          unit="servings"
+          kind="decimal"
+          placeholder="1"
+        />
+      )}
+      <Columns>
+        <MomentField
+          control={control}
+          name="when.day"
+          mode="date"
+          label="Date"
+          pastOnly
+        />
+        <MomentField
+          control={control}
+          name="when.time"
+          mode="time"
+          label="Time"
+        />
+      </Columns>
+      {chosenType === 'food' && <NutritionFields control={control} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { TextField } from '../../components/form/TextField';
+import { Columns, SectionTitle } from '../../components/Layout';
+import type { NutritionInput } from '../../domain/forms/nutrition';
+import { foodNutrients } from '../../domain/nutrients';
+import type { FormControl } from '../../hooks/useCheckedForm';
+
+interface WithNutrition {
+  perServing: NutritionInput;
+}
+
+export function NutritionFields<Input extends WithNutrition>(props: {
+  control: FormControl<Input>;
+}): ReactElement {
+  // The form library's types can't see that a larger form has these paths too.
+  const control = props.control as unknown as FormControl<WithNutrition>;
+  const [calories, ...grams] = foodNutrients.map(({ key, label, unit }) => (
+    <TextField
+      key={key}
+      control={control}
+      name={`perServing.${key}`}
+      label={label}
+      unit={unit}
+      kind="decimal"
+      placeholder="0"
+    />
+  ));
+  return (
+    <>
+      <SectionTitle>In one serving</SectionTitle>
+      {calories}
+      <Columns>{grams}</Columns>
+    </>
+  );
+}

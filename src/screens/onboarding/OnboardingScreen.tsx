@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/form/Field';
+import { Columns, SectionTitle } from '../../components/Layout';
+import { Disclaimer, Notice } from '../../components/Notice';
+import { Pills } from '../../components/Pills';
+import { Screen } from '../../components/Screen';
+import type { UnitSystem } from '../../domain/entities';
+import { goalsInputOf } from '../../domain/forms/goals';
+import { heightInputOf } from '../../domain/forms/height';
+import {
+  onboardingRule,
+  type OnboardingAnswers,
+} from '../../domain/forms/onboarding';
+import { unitSystemNames } from '../../domain/units';
+import { useAction } from '../../hooks/useAction';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useSession, useSettings } from '../../hooks/useSession';
+import { HeightFields } from '../body/HeightFields';
+import { GoalFields } from '../settings/GoalFields';
+
+export function OnboardingScreen(): ReactElement {
+  const { records, arrival } = useSession();
+  const settings = useSettings();
+  const [units, setUnits] = useState<UnitSystem>(settings.units);
+
+  const finish = (answers?: OnboardingAnswers): Promise<void> =>
+    records.saveSettings({ ...answers, onboardedAt: Date.now() });
+  const skip = useAction(() => finish());
+  const form = useCheckedForm({
+    rule: onboardingRule(units),
+    initial: { height: heightInputOf(null), goals: goalsInputOf(settings) },
+    onSubmit: finish,
+  });
+
+  return (
+    <Screen
+      title="Set up"
+      footer={
+        <>
+          <Notice kind="error" message={form.submit.failure ?? skip.failure} />
+          <Columns>
+            <Button label="Skip" variant="secondary" onPress={skip.run} />
+            <Button
+              label="Save"
+              busy={form.submit.busy}
+              onPress={form.submit.run}
+            />
+          </Columns>
+        </>
+      }
+    >
+      {arrival === 'signIn' && (
+        <Notice
+          kind="news"
+          message="This phone starts empty. Health records stay on the phone where they were entered, and our server never has them."
+        />
+      )}
+      <Field label="Units">
+        <Pills
+          label="Units"
+          options={unitSystemNames}
+          value={units}
+          onChange={setUnits}
+        />
+      </Field>
+      <HeightFields
+        control={form.control}
+        units={units}
+        hint="Optional. It is used to work out your BMI."
+      />
+      <SectionTitle>Daily goals</SectionTitle>
+      <GoalFields control={form.control} />
+      <Disclaimer />
+    </Screen>
+  );
+}

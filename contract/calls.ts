@@ -142,6 +142,19 @@ export const calls = {
   },
 } as const satisfies Record<string, Call>;
 
+/** Every refusal that a call can give. */
+export function refusalsOf(call: Call): ErrorCode[] {
+  return [
+    ...call.refusals,
+    ...(call.bearer ? (['session_ended', 'account_gone'] as const) : []),
+    'bad_request',
+    'too_large',
+    'headers_too_large',
+    'rate_limited',
+    'unavailable',
+  ];
+}
+
 export type CallName = keyof typeof calls;
 
 type Parsed<Schema> = Schema extends z.ZodType ? z.infer<Schema> : undefined;

@@ -2,6 +2,7 @@ import { pages, type BodyOf } from '../../contract/calls';
 import type { Queries } from '../database/database';
 import { MINUTE } from '../durations';
 import { passwordChanged, resetLink } from '../mail/messages';
+import { wasRefusedForGood } from '../mail/transport';
 import { Refusal } from '../refusal';
 import { readEmail, requireStrongPassword } from './input';
 import { notify } from './notices';
@@ -50,8 +51,17 @@ export function requestReset(
   }
   services.outbox.later(async send => {
     const link = await createLink(services, email);
-    if (link) {
+    if (!link) {
+      return;
+    }
+    try {
       await send(resetLink(email, link, LINK_MINUTES));
+    } catch (error) {
+      // Tries during an outage must not bar the owner once it is over.
+      if (!wasRefusedForGood(error)) {
+        await services.limits.resetMails.refund(email);
+      }
+      throw error;
     }
   });
 }

@@ -36,6 +36,11 @@ export class Limit {
     }
   }
 
+  /** Takes back one counted event. */
+  async refund(subject: string): Promise<void> {
+    await this.counter.reward(this.keyOf(subject));
+  }
+
   /** The refusal that a further event would get, if any. Counts nothing. */
   async refusalFor(subject: string): Promise<Refusal | undefined> {
     const count = await this.counter.get(this.keyOf(subject));

@@ -14,6 +14,12 @@ const printLink: Send = async ({ link }) => {
   }
 };
 
+/** SMTP's 5xx means "don't try again"; anything else may pass. */
+export function wasRefusedForGood(error: unknown): boolean {
+  const { responseCode = 0 } = error as { responseCode?: number };
+  return responseCode >= 500;
+}
+
 export function createSender(settings: Settings): Send {
   if (!settings.SMTP_URL) {
     return printLink;

@@ -1,0 +1,106 @@
+import { createHash } from 'node:crypto';
+import { calls, type CallName } from '../../contract/calls';
+import { DAY } from '../../server/durations';
+import { NEW_PASSWORD, PASSWORD, newEmail } from './support/apiClient';
+import { describeEngines, rowsOf } from './support/storage';
+import { sharedServer } from './support/testServer';
+
+const bearerCalls = (Object.keys(calls) as CallName[]).filter(
+  name => calls[name].bearer,
+);
+const anyBody = {
+  email: newEmail(),
+  password: PASSWORD,
+  currentPassword: PASSWORD,
+  newPassword: NEW_PASSWORD,
+};
+
+describeEngines('sessions', engine => {
+  const server = sharedServer(engine);
+
+  test("each token is the account's id and 256 fresh bits", async () => {
+    const account = await server.signUp();
+    const tokens = [account.token, await server.signIn(account)];
+    expect(tokens[0]).not.toBe(tokens[1]);
+    for (const [id, secret] of tokens.map(token => token.split('.'))) {
+      expect(id).toBe(account.id);
+      expect(Buffer.from(secret, 'base64url')).toHaveLength(32);
+    }
+  });
+
+  test("only a token's SHA-256 is stored, and that is no token", async () => {
+    const { token, id } = await server.signUp();
+    const digest = createHash('sha256').update(token).digest('base64url');
+    const rows = await rowsOf(server.storage);
+    expect(rows).toContain(digest);
+    expect(rows).not.toContain(token.split('.')[1]);
+    expect(await server.session(`${id}.${digest}`)).toBe('session_ended');
+  });
+
+  test.each(bearerCalls)('%s needs a live session', async name => {
+    const [ann, bob] = [await server.signUp(), await server.signUp()];
+    const borrowed = `${ann.id}.${bob.token.split('.')[1]}`;
+    const body = calls[name].body ? anyBody : undefined;
+    for (const token of [undefined, 'nonsense', ann.id, borrowed]) {
+      expect(await server.outcome(name, body, { token })).toBe('session_ended');
+    }
+    expect(await server.session(ann.token)).toBe('ok');
+  });
+
+  test.each(bearerCalls)('%s tells a deleted account apart', async name => {
+    const { token } = await server.signUp();
+    await server.call('deleteAccount', undefined, { token });
+    const body = calls[name].body ? anyBody : undefined;
+    expect(await server.outcome(name, body, { token })).toBe(
+      name === 'deleteAccount' ? 'ok' : 'account_gone',
+    );
+  });
+
+  test('signing out ends that session alone', async () => {
+    const account = await server.signUp();
+    const token = await server.signIn(account);
+    expect(await server.outcome('signOut', undefined, { token })).toBe('ok');
+    expect(await server.session(token)).toBe('session_ended');
+    expect(await server.session(account.token)).toBe('ok');
+  });
+
+  test('a session ends after 180 days without use, and use renews it', async () => {
+    const { token, id } = await server.signUp();
+    const passDays = (days: number) =>
+      server.storage.sql(
+        `update sessions set last_used_at = last_used_at - ${days * DAY} where account_id = '${id}'`,
+      );
+    await passDays(179);
+    expect(await server.session(token)).toBe('ok');
+    await passDays(179);
+    expect(await server.session(token)).toBe('ok');
+    await passDays(180);
+    expect(await server.session(token)).toBe('session_ended');
+  });
+
+  test('the disclaimer keeps its first time, for that account alone', async () => {
+    const [{ token }, other] = [await server.signUp(), await server.signUp()];
+    const accept = () => server.call('acceptDisclaimer', undefined, { token });
+    const { user } = (await accept()).body;
+    expect(user.disclaimerAcceptedAt).not.toBeNull();
+    const untouched = await server.call('readAccount', undefined, other);
+    expect(untouched.body.user.disclaimerAcceptedAt).toBeNull();
+    expect((await accept()).body.user).toEqual(user);
+  });
+
+  test.each([
+    undefined,
+    'application/json',
+    'application/x-www-form-urlencoded',
+    'text/plain',
+  ])('calls without a body work with the content type %s', async type => {
+    const account = await server.signUp();
+    const headers = type ? { 'content-type': type } : undefined;
+    const outcome = (name: CallName, token: string) =>
+      server.outcome(name, undefined, { token, headers });
+    expect(await outcome('readAccount', account.token)).toBe('ok');
+    expect(await outcome('acceptDisclaimer', account.token)).toBe('ok');
+    expect(await outcome('signOut', await server.signIn(account))).toBe('ok');
+    expect(await outcome('deleteAccount', account.token)).toBe('ok');
+  });
+});

@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { eventually } from './waiting';
+
+export interface Mail {
+  recipients: string[];
+  from: string;
+  subject: string;
+  text: string;
+}
+
+/** A real SMTP server on loopback. It refuses addresses that begin "bounce". */
+export async function startMailCatcher() {
+  const mails: Mail[] = [];
+  const handedOut = new Set<Mail>();
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS', 'AUTH'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.startsWith('bounce') ? new Error(`No ${address}`) : null),
+    async onData(stream, { envelope }, done) {
+      const { from, subject = '', text = '' } = await simpleParser(stream);
+      const recipients = envelope.rcptTo.map(({ address }) => address);
+      mails.push({ recipients, from: from?.text ?? '', subject, text });
+      done();
+    },
+  });
+  // Tests kill servers in the middle of a mail.
+  smtp.on('error', () => {});
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+
+  const to = (email: string, subject = /./) =>
+    mails.filter(
+      mail => mail.recipients.includes(email) && subject.test(mail.subject),
+    );
+
+  /** Waits for a mail that no earlier call has given. */
+  async function next(email: string, subject?: RegExp) {
+    const mail = await eventually(() =>
+      to(email, subject).find(candidate => !handedOut.has(candidate)),
+    );
+    handedOut.add(mail);
+    return mail;
+  }
+
+  return {
+    port: (smtp.server.address() as AddressInfo).port,
+    to,
+    next,
+    async nextResetLink(email: string) {
+      const { text } = await next(email, /Reset/);
+      return new URL(/https?:\S+/.exec(text)![0]);
+    },
+    close: () => new Promise<void>(resolve => smtp.close(resolve)),
+  };
+}

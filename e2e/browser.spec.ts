@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import SqliteFile from 'better-sqlite3';
 import { API_HEADER, calls, pages } from '../contract/calls';
 import { notices } from '../web/notices';
 import {
@@ -7,6 +8,7 @@ import {
   findInBrowserStorage,
   findInDataDir,
   isTokenStoreEmpty,
+  seedDatabase,
   test,
 } from './support';
 import { startServer } from './support/server';
@@ -105,7 +107,9 @@ test("the service worker leaves the API and the server's pages alone", async ({
     const answer = await page.goto(path);
     expect(answer?.fromServiceWorker(), path).toBe(false);
   }
-  expect((await page.goto('/'))?.fromServiceWorker()).toBe(true);
+  for (const path of ['/', '/any/screen']) {
+    expect((await page.goto(path))?.fromServiceWorker(), path).toBe(true);
+  }
   await expect(welcome(page)).toBeVisible();
 });
 
@@ -123,6 +127,19 @@ test('a new version waits, and leaves what was typed', async ({ page }) => {
     await page.evaluate(() => navigator.serviceWorker.controller?.scriptURL),
   ).toMatch(/sw\.js$/);
   await expect(welcome(page)).toHaveValue('half@typed');
+});
+
+test('a database can be seeded after the app has run', async ({
+  page,
+  server,
+}) => {
+  await openAndStoreOffline(page);
+  const prepared = new SqliteFile(':memory:');
+  prepared.exec("CREATE TABLE notes AS SELECT 'a seeded note' AS text");
+  await seedDatabase(page, server.url, 'seeded', prepared.serialize());
+  await page.goto('/');
+  await expect(welcome(page)).toBeVisible();
+  expect(await findInBrowserStorage(page, 'a seeded note')).toHaveLength(1);
 });
 
 test('plain http off localhost says that nothing can be stored', async ({

@@ -38,9 +38,13 @@ export async function startServer({
   });
   const closed = once(child, 'close');
   let output = '';
+  // A script that crashes must not leave its server running.
+  const kill = () => child.kill();
+  process.once('exit', kill);
 
   async function stop() {
-    child.kill();
+    process.off('exit', kill);
+    kill();
     await closed;
     await rm(scratch, { recursive: true, force: true });
   }

@@ -1,5 +1,6 @@
 import { basename, join } from 'node:path';
 import type { Page } from '@playwright/test';
+import { calls } from '../../contract/calls';
 
 /**
  * Goes to an empty page on the app's origin, with a folder's files beside it.
@@ -10,7 +11,8 @@ export async function openSidePage(
   origin: string,
   folder: string,
 ): Promise<void> {
-  const address = `${origin}/side-page/`;
+  // Under an API path, or the service worker would answer with the app.
+  const address = `${origin}${calls.health.path}/side-page/`;
   await page.context().route(`${address}**`, route => {
     const url = route.request().url();
     return url === address

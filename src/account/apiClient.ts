@@ -60,6 +60,7 @@ function readAnswer(name: CallName, response: AxiosResponse): unknown {
     if (refusal.success) {
       throw new ApiError(refusal.data.code, refusal.data.message);
     }
+    throw failure('server_trouble');
   }
   // A proxy may speak for a failing server. Any other stranger's answer, such
   // as a hotel's Wi-Fi page, means that the server wasn't reached.

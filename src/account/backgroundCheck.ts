@@ -55,18 +55,19 @@ async function ask(
     (error: unknown) => ({ error }),
   );
   return inTurn(async () => {
-    // Any flow that changes what the answer means also replaces the session.
-    if (sessionOf(context.state()) !== asker) {
+    const session = sessionOf(context.state());
+    if ('error' in outcome) {
+      if (session?.token === asker.token && isTokenRejection(outcome.error)) {
+        await leaveRejectedSession(context, outcome.error);
+      }
       return null;
     }
-    if ('user' in outcome) {
-      await adoptUser(context, outcome.user);
-      return outcome.user;
+    // Any flow that would make this answer stale also replaces the session.
+    if (session !== asker) {
+      return null;
     }
-    if (isTokenRejection(outcome.error)) {
-      await leaveRejectedSession(context, outcome.error);
-    }
-    return null;
+    await adoptUser(context, outcome.user);
+    return outcome.user;
   });
 }
 

@@ -6,11 +6,9 @@ import { countSaves } from '../data/table';
 import { ExplainedError } from '../domain/failures';
 import { currentSession, updateSession, type AccountContext } from './context';
 import { noteDeletionEvent } from './deletionNotes';
-import {
-  isTokenRejection,
-  leaveDeletedAccount,
-  leaveRejectedSession,
-} from './rejectedToken';
+import { eraseAndShowWelcome } from './erasure';
+import { isTokenRejection, leaveRejectedSession } from './rejectedToken';
+import { closeSession } from './sessionLifecycle';
 
 export function requireConfirmationWord(typed: string): void {
   if (!isConfirmationWord(typed)) {
@@ -28,7 +26,6 @@ export async function deleteAccount(
   await noteDeletionEvent(context, accountId, 'userAsked', saves);
   try {
     await context.api('deleteAccount', { token });
-    await noteDeletionEvent(context, accountId, 'serverDeleted');
   } catch (error) {
     updateSession(context, { deletionUnconfirmed: true });
     if (!isTokenRejection(error)) {
@@ -38,5 +35,9 @@ export async function deleteAccount(
     await noteDeletionEvent(context, accountId, 'accountAlive');
     return leaveRejectedSession(context, error, 'deletionRefused');
   }
-  await leaveDeletedAccount(context);
+  // Closed first: a note that is stored yet reported as failed must not leave
+  // the user saving into records that the next launch erases.
+  await closeSession(context);
+  await noteDeletionEvent(context, accountId, 'serverDeleted');
+  await eraseAndShowWelcome(context, accountId, 'accountDeleted');
 }

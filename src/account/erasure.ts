@@ -3,7 +3,8 @@ import type { DeviceAccount } from '../data/device';
 import { eraseRecords } from '../data/records';
 import { bestEffort } from '../domain/failures';
 import type { AccountContext } from './context';
-import { sessionOf } from './signInMachine';
+import { showWelcome } from './sessionLifecycle';
+import { sessionOf, type Departure } from './signInMachine';
 
 /** Alerts, export files and the keychain all belong to whoever is signed in. */
 async function isAnotherSignedIn(
@@ -16,20 +17,19 @@ async function isAnotherSignedIn(
 }
 
 /** Each step can be repeated. The note goes last, so a relaunch resumes here. */
-export async function eraseFromDevice(
+async function eraseFromDevice(
   context: AccountContext,
   account: DeviceAccount,
 ): Promise<void> {
-  // A signed-out launch clears traces again; they must not hold up the records.
-  await bestEffort(async () => {
+  const ifItsOwn = async (clear: () => Promise<void>): Promise<void> => {
     if (!(await isAnotherSignedIn(context, account))) {
-      await context.traces.clear();
+      await clear();
     }
-  });
-  await eraseRecords(context.files, account.databaseName);
-  if (!(await isAnotherSignedIn(context, account))) {
-    await context.tokenStore.clear();
-  }
+  };
+  // A step that fails holds up no other, but it does keep the note.
+  await ifItsOwn(context.traces.clear)
+    .finally(() => eraseRecords(context.files, account.databaseName))
+    .finally(() => ifItsOwn(context.tokenStore.clear));
   await (await context.device()).forget(account.id);
 }
 
@@ -42,4 +42,16 @@ export async function finishConfirmedDeletions(
       await bestEffort(() => eraseFromDevice(context, account));
     }
   }
+}
+
+/** Ends a deletion whose note is confirmed. Welcome claims only what is done. */
+export async function eraseAndShowWelcome(
+  context: AccountContext,
+  accountId: string,
+  departure: Departure,
+): Promise<void> {
+  await finishConfirmedDeletions(context);
+  const accounts = await (await context.device()).accounts();
+  const isErased = !accounts.some(account => account.id === accountId);
+  await showWelcome(context, isErased ? departure : null);
 }

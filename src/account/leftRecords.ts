@@ -1,5 +1,5 @@
-import { eraseRecords, openRecords, type Records } from '../data/records';
-import { bestEffort, ExplainedError } from '../domain/failures';
+import { eraseRecords, type Records } from '../data/records';
+import { ExplainedError } from '../domain/failures';
 import {
   currentSession,
   deviceAccount,
@@ -8,8 +8,13 @@ import {
 } from './context';
 import { requireConfirmationWord } from './deleteAccount';
 import { noteDeletionEvent } from './deletionNotes';
-import { finishConfirmedDeletions } from './erasure';
-import { closeSession, openSession, showWelcome } from './sessionLifecycle';
+import { eraseAndShowWelcome } from './erasure';
+import {
+  closeSession,
+  isUnused,
+  openSession,
+  readClosedRecords,
+} from './sessionLifecycle';
 
 // Records that an account left on this device when it signed out or vanished.
 
@@ -20,8 +25,7 @@ export async function eraseLeftRecords(
 ): Promise<void> {
   requireConfirmationWord(typed);
   await noteDeletionEvent(context, accountId, 'userErasedHere');
-  await finishConfirmedDeletions(context);
-  await showWelcome(context, 'recordsErased');
+  await eraseAndShowWelcome(context, accountId, 'recordsErased');
 }
 
 /** Only for an account that no longer exists, and so can't be signed in to. */
@@ -38,8 +42,7 @@ export async function readLeftRecords<Result>(
   if (!(await context.device()).hasEmail(account, email)) {
     throw new ExplainedError("That isn't the email of this account.");
   }
-  const records = await openRecords(context.files, account.databaseName);
-  return read(records).finally(() => bestEffort(records.close));
+  return readClosedRecords(context, account, read);
 }
 
 export async function keepOfferedRecords(
@@ -48,6 +51,11 @@ export async function keepOfferedRecords(
   const session = currentSession(context);
   if (!session.recordsOnOffer) {
     return;
+  }
+  if (!(await isUnused(session.records))) {
+    throw new ExplainedError(
+      'This account now has records of its own, which the earlier ones would replace.',
+    );
   }
   const { accountId, email, token, arrival } = session;
   const own = await deviceAccount(context, accountId);

@@ -4,8 +4,12 @@ import { bestEffort } from '../domain/failures';
 import { isApiError, type ApiError } from './apiClient';
 import { currentSession, deviceAccount, type AccountContext } from './context';
 import { noteDeletionEvent } from './deletionNotes';
-import { finishConfirmedDeletions } from './erasure';
-import { closeSession, showWelcome } from './sessionLifecycle';
+import { eraseAndShowWelcome } from './erasure';
+import {
+  closeSession,
+  readClosedRecords,
+  showWelcome,
+} from './sessionLifecycle';
 import type { Departure } from './signInMachine';
 
 export function isTokenRejection(error: unknown): error is ApiError {
@@ -14,25 +18,17 @@ export function isTokenRejection(error: unknown): error is ApiError {
 
 async function deletionEventOf(
   context: AccountContext,
+  accountId: string,
   { code }: ApiError,
 ): Promise<DeletionEvent> {
   if (code === 'session_ended') {
     return 'accountAlive';
   }
-  const { accountId, records } = currentSession(context);
-  const { savesAtRequest } = await deviceAccount(context, accountId);
-  return (await countSaves(records)) === savesAtRequest
+  const account = await deviceAccount(context, accountId);
+  const saves = await readClosedRecords(context, account, countSaves);
+  return saves === account.savesAtRequest
     ? 'accountGone'
     : 'accountGoneAfterSaves';
-}
-
-/** The end of a deletion, once its confirmed note is stored. */
-export async function leaveDeletedAccount(
-  context: AccountContext,
-): Promise<void> {
-  await closeSession(context);
-  await finishConfirmedDeletions(context);
-  await showWelcome(context, 'accountDeleted');
 }
 
 /** Answers a 401 for the token now in use. */
@@ -41,17 +37,16 @@ export async function leaveRejectedSession(
   rejection: ApiError,
   departure: Departure = 'sessionEnded',
 ): Promise<void> {
+  const { accountId } = currentSession(context);
+  // Closed first, so that nothing is saved between the count and an erasure.
+  await closeSession(context);
   // Noted before the token goes, since only that token can ask again.
-  const deletion = await noteDeletionEvent(
-    context,
-    currentSession(context).accountId,
-    await deletionEventOf(context, rejection),
-  );
+  const event = await deletionEventOf(context, accountId, rejection);
+  const deletion = await noteDeletionEvent(context, accountId, event);
   if (deletion === 'confirmed') {
-    return leaveDeletedAccount(context);
+    return eraseAndShowWelcome(context, accountId, 'accountDeleted');
   }
   // A dead token that stays behind is refused again after the next launch.
   await bestEffort(context.tokenStore.clear);
-  await closeSession(context);
   await showWelcome(context, deletion === 'gone' ? null : departure);
 }

@@ -7,13 +7,20 @@ import type { Departure, Session } from './signInMachine';
 
 type Identity = Pick<Session, 'accountId' | 'email' | 'token' | 'arrival'>;
 
+/** True until onboarding is over or a record has been saved. */
+export async function isUnused(records: Records): Promise<boolean> {
+  return (
+    records.settings().onboardedAt === null && !(await countSaves(records))
+  );
+}
+
 async function findRecordsOnOffer(
   context: AccountContext,
   { accountId, email }: Identity,
   records: Records,
 ): Promise<DeviceAccount | null> {
   // Keeping them replaces this account's own database, so that must be unused.
-  if (records.settings().onboardedAt !== null || (await countSaves(records))) {
+  if (!(await isUnused(records))) {
     return null;
   }
   const device = await context.device();
@@ -54,9 +61,19 @@ export async function openSession(
 export async function closeSession(context: AccountContext): Promise<void> {
   const { records } = currentSession(context);
   context.moveTo({ phase: 'working' });
-  // A signed-out launch clears traces again.
+  // A sign-in or a signed-out launch clears traces again.
   await bestEffort(context.traces.clear);
   await bestEffort(records.close);
+}
+
+/** Opens the records of an account that has no session, for one reading. */
+export async function readClosedRecords<Result>(
+  context: AccountContext,
+  account: DeviceAccount,
+  read: (records: Records) => Promise<Result>,
+): Promise<Result> {
+  const records = await openRecords(context.files, account.databaseName);
+  return read(records).finally(() => bestEffort(records.close));
 }
 
 export async function showWelcome(

@@ -1,9 +1,9 @@
 import type { AnswerOf, BodyOf, User } from '../../contract/calls';
-import type { Records } from '../data/records';
+import { eraseRecords, type Records } from '../data/records';
+import { bestEffort } from '../domain/failures';
 import { isApiError } from './apiClient';
 import { currentSession, type AccountContext } from './context';
 import { noteDeletionEvent } from './deletionNotes';
-import { eraseFromDevice } from './erasure';
 import { closeSession, openSession, showWelcome } from './sessionLifecycle';
 import type { Session } from './signInMachine';
 
@@ -30,8 +30,12 @@ async function admit(
   const device = await context.device();
   const known = (await device.accounts()).find(each => each.id === accountId);
   if (known?.deletion === 'confirmed') {
-    await eraseFromDevice(context, known);
+    // The keychain, which may be what held this up, is overwritten below.
+    await eraseRecords(context.files, known.databaseName);
+    await device.forget(accountId);
   }
+  // Whoever was here before may have left some, after a fault.
+  await bestEffort(context.traces.clear);
   await device.noteUse(accountId, email);
   await noteDeletionEvent(context, accountId, 'accountAlive');
   const identity = { accountId, email, token, arrival };
@@ -60,9 +64,12 @@ export async function signUp(
       throw taken;
     }
     // An earlier try may have made the account and lost its answer.
-    await signIn(context, body).catch(error => {
+    const answer = await context.api('signIn', { body }).catch(error => {
       throw isApiError(error, 'invalid_credentials') ? taken : error;
     });
+    // One that was never used has no records on another phone to explain.
+    const wasUsed = answer.user.disclaimerAcceptedAt !== null;
+    await admit(context, answer, wasUsed ? 'signIn' : 'signUp');
   }
 }
 

@@ -86,7 +86,7 @@ export function openDevice(files: DatabaseFiles): Promise<Device> {
           },
         ]),
       hasEmail: (account, email) =>
-        account.emailHash === hashEmail(email, marker),
+        account.emailHash === hashEmail(email.trim().toLowerCase(), marker),
       handOver: (former, heirId) =>
         connection.write([
           removal(former.id),

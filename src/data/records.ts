@@ -48,9 +48,11 @@ async function dropEveryTable(connection: SqlConnection): Promise<void> {
   const tables = await connection.select<{ name: string }>(
     "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'sqlite_%'",
   );
-  await connection.write(
-    tables.map(({ name }) => ({ sql: `DROP TABLE "${name}"` })),
-  );
+  await connection.write([
+    ...tables.map(({ name }) => ({ sql: `DROP TABLE "${name}"` })),
+    // Should the file outlive a kill, it then opens as a new database.
+    { sql: 'PRAGMA user_version = 0' },
+  ]);
 }
 
 /** Overwrites a closed database and removes it. Safe to repeat. */

@@ -78,7 +78,7 @@ export class FakeApi {
       return refusalReply('bad_request');
     }
     try {
-      const request = { body: body?.data as never, token };
+      const request = { body: body?.data, token } as never;
       const result = this.accounts.handlers[name](request);
       return apiReply(calls[name].status, result);
     } catch (error) {

@@ -1,0 +1,101 @@
+import { tokenStore } from '../../../src/platform/tokenStore';
+import { everyAnswer, type Answer } from '../../support/fakeAnswers';
+import { keychain } from '../support/keychain';
+import { sqlite } from '../support/sqlite';
+import { Ledger } from './support/ledger';
+import { mishaps, withMishap, type Mishap } from './support/mishaps';
+import { bob, credentials, notesIn, phoneAtWelcome } from './support/people';
+import { scenarios, type Scenario, type Scene } from './support/scenarios';
+import { TestPhone } from './support/testPhone';
+
+jest.setTimeout(120_000);
+
+/** Arranges once. The function that it gives makes a fresh copy for each case. */
+async function prepare(scenario: Scenario): Promise<() => Promise<Scene>> {
+  const first = await phoneAtWelcome();
+  const scene = { phone: first, ledger: new Ledger(first), annId: '' };
+  await first.account.signUp(credentials(bob));
+  await scene.ledger.log(bob.note);
+  await first.account.signOut();
+  await scenario.arrange(scene);
+
+  const { server } = first;
+  const restoreAccounts = server.accounts.backUp();
+  const signIn = await tokenStore.read();
+  const files = new Map(sqlite.files().map(file => [file, sqlite.bytes(file)]));
+
+  return async () => {
+    sqlite.reset();
+    keychain.reset();
+    restoreAccounts();
+    server.requests.length = 0;
+    files.forEach((bytes, file) => sqlite.load(file, Uint8Array.from(bytes)));
+    if (signIn) {
+      await tokenStore.write(signIn);
+    }
+    const phone = new TestPhone(server);
+    first.traces.forEach(owner => phone.traces.add(owner));
+    if (!scenario.startsClosed) {
+      await phone.account.launch();
+    }
+    const notes = scene.ledger.notes.map(note => ({ ...note }));
+    return { ...scene, phone, ledger: new Ledger(phone, notes) };
+  };
+}
+
+async function recover(scenario: Scenario, scene: Scene, mishap: Mishap) {
+  const { phone, ledger } = scene;
+  await ledger.check();
+
+  // After one failed call the same run must find its way on: by Retry if it
+  // is blocked, and otherwise by a resume, which is all that `launch` then does.
+  phone.server.answer = 'offline';
+  await (mishap === 'throw' ? phone.account.launch() : phone.relaunch());
+  await ledger.checkSettled();
+
+  phone.server.answer = 'normal';
+  await phone.account.resume();
+  await scenario.finish(scene);
+  await ledger.check();
+
+  if (phone.state.phase === 'signedIn') {
+    await phone.account.signOut();
+  }
+  await phone.account.signIn(credentials(bob));
+  expect(await notesIn(phone.session.records)).toEqual([bob.note]);
+  expect([...phone.traces]).toEqual([phone.session.accountId]);
+}
+
+/** Strikes each step in turn, and last of all none. Gives the steps struck. */
+async function strikeEveryStep(
+  scenario: Scenario,
+  answer: Answer,
+  mishap: Mishap,
+) {
+  const freshScene = await prepare(scenario);
+  for (let stepNumber = 0; ; stepNumber++) {
+    const scene = await freshScene();
+    scene.phone.server.answer = answer;
+    const step = await withMishap(scene.phone, mishap, stepNumber, () =>
+      scenario.act(scene),
+    );
+    await recover(scenario, scene, mishap).catch((error: Error) => {
+      error.message = `At step ${stepNumber} (${step}): ${error.message}`;
+      throw error;
+    });
+    if (step === null) {
+      return stepNumber;
+    }
+  }
+}
+
+describe.each(Object.entries(scenarios))('%s', (_, scenario) => {
+  const answers: Answer[] = scenario.usesNetwork ? everyAnswer : ['normal'];
+
+  describe.each(answers)('answered %s', answer => {
+    it.each(mishaps)('holds with a %s at every step', async mishap => {
+      const stepsStruck = await strikeEveryStep(scenario, answer, mishap);
+      expect(stepsStruck).toBeGreaterThan(0);
+    });
+  });
+});

@@ -1,0 +1,27 @@
+import type { DeviceAccount } from '../../../../src/data/device';
+import { keychain } from '../../support/keychain';
+import { sqlite } from '../../support/sqlite';
+import { OldSqlite } from '../../support/sqlite/oldSqlite';
+
+/** Read from the file's bytes, so that it is what a relaunch would find. */
+export function storedAccounts(): DeviceAccount[] {
+  const database = new OldSqlite(sqlite.bytes('device.db'));
+  try {
+    return database.run('SELECT * FROM accounts') as unknown as DeviceAccount[];
+  } finally {
+    database.close();
+  }
+}
+
+/** The account's deletion note, or undefined when the phone has forgotten it. */
+export function storedDeletion(accountId: string) {
+  return storedAccounts().find(account => account.id === accountId)?.deletion;
+}
+
+export function storedToken(): string | undefined {
+  return keychain.entries()[0]?.password;
+}
+
+export function isOnDisk(text: string): boolean {
+  return sqlite.filesContaining(text).length > 0;
+}

@@ -1,0 +1,130 @@
+import { createAccount, type Account } from '../../../../src/account/account';
+import { createApiClient } from '../../../../src/account/apiClient';
+import { sessionOf } from '../../../../src/account/signInMachine';
+import type { Records } from '../../../../src/data/records';
+import { databaseFiles } from '../../../../src/platform/database';
+import { tokenStore } from '../../../../src/platform/tokenStore';
+import { FAKE_ADDRESS, FakeApi } from '../../../support/fakeApi';
+import { Interceptors } from '../../support/interceptors';
+import { keychain } from '../../support/keychain';
+import { relaunch } from '../../support/phone';
+import { sqlite } from '../../support/sqlite';
+
+/** The SQLite library puts this before each query. It touches no storage. */
+const LIBRARY_PADDING = 'SELECT 1';
+
+const never = new Promise<never>(() => {});
+
+/** The account logic on the phone's real adapters, with no screens. */
+export class TestPhone {
+  account!: Account;
+  /** Whose alerts and export files are on the phone. They outlive a kill. */
+  readonly traces = new Set<string>();
+  /** Told of each call to a database, the keychain, the traces or the API. */
+  readonly steps = new Interceptors<string>();
+  private run = { isKilled: false, onKill: () => {} };
+
+  constructor(readonly server = new FakeApi()) {
+    sqlite.intercept(({ action, file, sql }) => {
+      if (sql !== LIBRARY_PADDING) {
+        this.steps.announce(`${file} ${sql ?? action}`);
+      }
+    });
+    keychain.intercept(action => this.step(`keychain ${action}`));
+    this.start();
+  }
+
+  get state() {
+    return this.account.state();
+  }
+
+  get session() {
+    const session = sessionOf(this.state);
+    if (!session) {
+      throw new Error(`Nobody is signed in: ${JSON.stringify(this.state)}`);
+    }
+    return session;
+  }
+
+  get welcome() {
+    const { state } = this;
+    if (state.phase !== 'signedOut') {
+      throw new Error(`Welcome isn't showing: ${state.phase}`);
+    }
+    return state;
+  }
+
+  get isKilled() {
+    return this.run.isKilled;
+  }
+
+  /** Nothing that this run asked for is answered, and it can ask no more. */
+  kill() {
+    this.run.isKilled = true;
+    this.run.onKill();
+    relaunch();
+  }
+
+  /** A fresh instance that has only the files and the keychain. */
+  async relaunch() {
+    this.kill();
+    this.start();
+    await this.account.launch();
+  }
+
+  /** Waits until the work has ended, however it ended, or the app is killed. */
+  async attempt(work: () => Promise<unknown>) {
+    const killed = new Promise<void>(resolve => (this.run.onKill = resolve));
+    await Promise.race([work().catch(() => {}), killed]);
+  }
+
+  /** Readies a new run. It has not launched yet. */
+  start() {
+    const run = (this.run = { isKilled: false, onKill: () => {} });
+    const whileAlive =
+      <Args extends unknown[], Result>(
+        call: (...args: Args) => Promise<Result>,
+      ) =>
+      (...args: Args) =>
+        run.isKilled
+          ? never
+          : call(...args).finally(() => (run.isKilled ? never : undefined));
+
+    this.account = createAccount({
+      api: createApiClient(
+        FAKE_ADDRESS,
+        whileAlive(async config => {
+          this.step(`api ${config.method} ${config.url}`);
+          return this.server.adapter(config);
+        }),
+      ),
+      tokenStore: {
+        read: whileAlive(tokenStore.read),
+        write: whileAlive(tokenStore.write),
+        clear: whileAlive(tokenStore.clear),
+      },
+      files: {
+        open: whileAlive(databaseFiles.open),
+        remove: whileAlive(databaseFiles.remove),
+      },
+      traces: {
+        restore: whileAlive(async (records: Records) => {
+          this.step('traces restore');
+          const isCurrent = records === this.session.records;
+          this.traces.add(isCurrent ? this.session.accountId : 'stale records');
+        }),
+        clear: whileAlive(async () => {
+          this.step('traces clear');
+          this.traces.clear();
+        }),
+      },
+    });
+  }
+
+  private step(name: string) {
+    this.steps.announce(name);
+    if (this.run.isKilled) {
+      throw new Error('killed');
+    }
+  }
+}

@@ -3,7 +3,7 @@ import type { Measurement } from '../domain/entities';
 import type { Records } from './records';
 import { defineTable } from './table';
 
-const measurements = defineTable<Measurement>('measurements', {
+export const measurements = defineTable<Measurement>('measurements', {
   id: 'value',
   date: 'value',
   weightKg: 'value',
@@ -11,13 +11,17 @@ const measurements = defineTable<Measurement>('measurements', {
   note: 'value',
 });
 
+export function newestMeasurements(
+  records: Records,
+  limit: number,
+): Promise<Measurement[]> {
+  return measurements.select(records, `ORDER BY date DESC LIMIT ${limit}`);
+}
+
 export async function latestMeasurement(
   records: Records,
 ): Promise<Measurement | null> {
-  const [latest] = await measurements.select(
-    records,
-    'ORDER BY date DESC LIMIT 1',
-  );
+  const [latest] = await newestMeasurements(records, 1);
   return latest ?? null;
 }
 

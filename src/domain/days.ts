@@ -50,6 +50,11 @@ export function daysBetween(from: Day, to: Day): number {
   return differenceInCalendarDays(parseISO(to), parseISO(from));
 }
 
+export function eachDayOf({ from, to }: DayRange): Day[] {
+  const length = daysBetween(from, to) + 1;
+  return Array.from({ length }, (_, index) => shiftDay(from, index));
+}
+
 const dayPatterns = {
   short: 'MMM d',
   medium: 'MMM d, yyyy',

@@ -58,6 +58,12 @@ export interface IntakeTotals extends Nutrition {
   waterMl: number;
 }
 
+/** A total is null on a day when nothing of its kind was logged. */
+export type DailyTotals = { day: Day } & Record<
+  keyof IntakeTotals,
+  number | null
+>;
+
 /** Its nutrition is for one serving. */
 export interface SavedFood extends Nutrition {
   id: string;

@@ -1,6 +1,16 @@
 /** A failure whose message was written for the person using the app. */
 export class ExplainedError extends Error {}
 
+/** A failure that belongs beside one field of a form. */
+export class FieldError extends ExplainedError {
+  constructor(
+    readonly field: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
 /** Words for any failure. `attempt` says what didn't happen: "Not saved". */
 export function explain(error: unknown, attempt: string): string {
   if (error instanceof ExplainedError) {

@@ -9,6 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { ApiError } from '../account/apiClient';
+import { FieldError } from '../domain/failures';
 import type { Rule } from '../domain/forms/fields';
 import { useAction, type Action } from './useAction';
 
@@ -57,7 +58,9 @@ export function useCheckedForm<Input extends FieldValues, Output>({
     try {
       setFinished((await onSubmit(checked as Output)) !== false);
     } catch (error) {
-      const field = error instanceof ApiError && refusalFields[error.code];
+      const field =
+        (error instanceof ApiError && refusalFields[error.code]) ||
+        (error instanceof FieldError && (error.field as FieldPath<Input>));
       if (!field) {
         throw error;
       }

@@ -1,7 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Barcode } from '../domain/barcodes';
 import type { Day } from '../domain/days';
-import type { IntakeEntry, IntakeType, Measurement } from '../domain/entities';
+import type {
+  IntakeEntry,
+  IntakeType,
+  Measurement,
+  SavedFood,
+} from '../domain/entities';
 
 export type TabParams = {
   Home: undefined;
@@ -25,7 +31,26 @@ export type StackParams = {
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   MeasurementForm: { stored: Measurement } | undefined;
-  IntakeForm: { type: IntakeType; day?: Day; stored?: IntakeEntry };
+  IntakeForm: {
+    type: IntakeType;
+    day?: Day;
+    stored?: IntakeEntry;
+    /** Handed back by the scanner or the list of saved foods. */
+    food?: SavedFood;
+  };
+  IntakeTrends: undefined;
+  Scanner: undefined;
+  SavedFoods: { picking: boolean };
+  /** With a barcode, it came from the scanner and returns to the Intake form. */
+  SavedFoodForm: { stored?: SavedFood; barcode?: Barcode };
+  Goals: undefined;
+  Category: { category: string };
+  Article: { id: string };
+  ProgramMap: undefined;
+  Feedback: undefined;
+  Privacy: undefined;
+  /** From Welcome, it names the deleted account whose records are wanted. */
+  Export: { accountId: string; maskedEmail: string } | undefined;
   Settings: undefined;
   ChangeEmail: undefined;
   ChangePassword: undefined;

@@ -11,14 +11,32 @@ import { LeftRecordsScreen } from '../screens/account/LeftRecordsScreen';
 import { ResetPasswordScreen } from '../screens/account/ResetPasswordScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { MeasurementFormScreen } from '../screens/body/MeasurementFormScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
+import { SavedFoodFormScreen } from '../screens/foods/SavedFoodFormScreen';
+import { SavedFoodsScreen } from '../screens/foods/SavedFoodsScreen';
+import { ScannerScreen } from '../screens/foods/ScannerScreen';
 import { IntakeFormScreen } from '../screens/intake/IntakeFormScreen';
+import { IntakeTrendsScreen } from '../screens/intake/IntakeTrendsScreen';
+import { ProgramMapScreen } from '../screens/map/ProgramMapScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { ArticleScreen } from '../screens/resources/ArticleScreen';
+import { CategoryScreen } from '../screens/resources/CategoryScreen';
+import { FeedbackScreen } from '../screens/settings/FeedbackScreen';
+import { GoalsScreen } from '../screens/settings/GoalsScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
 
 export const RootStack = createNativeStackNavigator<StackParams>();
 const { Screen } = RootStack;
+
+const eitherSide = (
+  <>
+    <Screen name="Export" component={ExportScreen} />
+    <Screen name="Privacy" component={PrivacyScreen} />
+  </>
+);
 
 /** Only one stage's screens exist at a time, so no link or Back can skip one. */
 export const stages = {
@@ -29,6 +47,7 @@ export const stages = {
       <Screen name="ResetPassword" component={ResetPasswordScreen} />
       <Screen name="LeftRecords" component={LeftRecordsScreen} />
       <Screen name="EraseRecords" component={EraseRecordsScreen} />
+      {eitherSide}
     </>
   ),
   disclaimer: <Screen name="Disclaimer" component={DisclaimerScreen} />,
@@ -39,10 +58,20 @@ export const stages = {
       <Screen name="Tabs" component={Tabs} />
       <Screen name="MeasurementForm" component={MeasurementFormScreen} />
       <Screen name="IntakeForm" component={IntakeFormScreen} />
+      <Screen name="IntakeTrends" component={IntakeTrendsScreen} />
+      <Screen name="Scanner" component={ScannerScreen} />
+      <Screen name="SavedFoods" component={SavedFoodsScreen} />
+      <Screen name="SavedFoodForm" component={SavedFoodFormScreen} />
+      <Screen name="Category" component={CategoryScreen} />
+      <Screen name="Article" component={ArticleScreen} />
+      <Screen name="ProgramMap" component={ProgramMapScreen} />
+      <Screen name="Feedback" component={FeedbackScreen} />
+      <Screen name="Goals" component={GoalsScreen} />
       <Screen name="Settings" component={SettingsScreen} />
       <Screen name="ChangeEmail" component={ChangeEmailScreen} />
       <Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      {eitherSide}
     </>
   ),
 } satisfies Record<string, ReactElement>;

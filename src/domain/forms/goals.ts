@@ -20,6 +20,8 @@ export const goalsRule: Rule<Goals, GoalsInput> = z.object({
   carbGoalG: goal(5000, 'g'),
 });
 
+export const goalsFormRule = z.object({ goals: goalsRule });
+
 export function goalsInputOf(goals: Goals): GoalsInput {
   return {
     waterGoalMl: String(goals.waterGoalMl ?? ''),

@@ -1,10 +1,15 @@
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useAccount } from '../../hooks/useAccount';
 import { useSession } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
 import { ConfirmationScreen } from './ConfirmationScreen';
 
-export function DeleteAccountScreen(): ReactElement {
+export function DeleteAccountScreen({
+  navigation,
+}: ScreenProps<'DeleteAccount'>): ReactElement {
   const account = useAccount();
   const { email } = useSession();
   return (
@@ -13,6 +18,12 @@ export function DeleteAccountScreen(): ReactElement {
       alsoErased={[`Your account, ${email}, on our server`]}
       erase={account.deleteAccount}
     >
+      <Button
+        variant="secondary"
+        icon={Share}
+        label="Export first"
+        onPress={() => navigation.navigate('Export')}
+      />
       <Notice message="Other phones keep their own records. Erase those in the app on each phone, or uninstall it." />
     </ConfirmationScreen>
   );

@@ -21,6 +21,16 @@ export function LeftAccountActions({
   const gone = deletion === 'gone';
   return (
     <Columns>
+      {gone && (
+        <Button
+          variant="secondary"
+          label="Export"
+          spokenLabel={`Export records of ${maskedEmail}`}
+          onPress={() =>
+            navigation.navigate('Export', { accountId, maskedEmail })
+          }
+        />
+      )}
       <Button
         variant="secondary"
         label="Erase records"

@@ -37,6 +37,11 @@ export function WelcomeScreen({
           onPress={() => navigation.navigate('LeftRecords')}
         />
       )}
+      <Button
+        variant="link"
+        label="Privacy policy"
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </Screen>
   );
 }

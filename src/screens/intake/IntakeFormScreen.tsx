@@ -1,4 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -14,6 +16,7 @@ import {
   intakeRule,
   intakeTypeNames,
 } from '../../domain/forms/intake';
+import { nutritionInputOf } from '../../domain/forms/nutrition';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useRecords } from '../../hooks/useSession';
@@ -25,9 +28,10 @@ import { NutritionFields } from './NutritionFields';
 const USUAL_AMOUNTS_ML = ['125', '250', '500'];
 
 export function IntakeFormScreen({
+  navigation,
   route,
 }: ScreenProps<'IntakeForm'>): ReactElement {
-  const { type, day, stored } = route.params;
+  const { type, day, stored, food } = route.params;
   const records = useRecords();
   const id = useRecordId(stored);
   const [shownAt] = useState(() => stored?.at ?? nowOn(day));
@@ -36,8 +40,18 @@ export function IntakeFormScreen({
     initial: stored ? intakeInputOf(stored) : blankIntakeInput(type, shownAt),
     onSubmit: entry => saveIntakeEntry(records, { ...entry, id }),
   });
-  const { control } = form;
+  const { control, setValue } = form;
   const chosenType = form.watch('type');
+
+  useEffect(() => {
+    if (food) {
+      const asTyped = { shouldDirty: true, shouldValidate: true };
+      setValue('type', 'food', asTyped);
+      setValue('name', food.name, asTyped);
+      setValue('perServing', nutritionInputOf(food), asTyped);
+      setValue('savedFoodId', food.id, asTyped);
+    }
+  }, [food, setValue]);
 
   return (
     <FormScreen
@@ -51,6 +65,22 @@ export function IntakeFormScreen({
         label="Type"
         options={intakeTypeNames}
       />
+      {chosenType === 'food' && (
+        <Columns>
+          <Button
+            variant="secondary"
+            icon={ScanBarcode}
+            label="Scan"
+            onPress={() => navigation.navigate('Scanner')}
+          />
+          <Button
+            variant="secondary"
+            icon={Bookmark}
+            label="Saved foods"
+            onPress={() => navigation.navigate('SavedFoods', { picking: true })}
+          />
+        </Columns>
+      )}
       {chosenType === 'water' && !stored && (
         <Field label="Save in one tap">
           <Columns gap="sm">
@@ -60,7 +90,7 @@ export function IntakeFormScreen({
                 variant="secondary"
                 label={`${amount} ml`}
                 onPress={() => {
-                  form.setValue('amountMl', amount);
+                  setValue('amountMl', amount);
                   form.submit.run();
                 }}
               />
@@ -92,6 +122,7 @@ export function IntakeFormScreen({
           unit="servings"
           kind="decimal"
           placeholder="1"
+          hint={food && `One serving is ${food.servingLabel}.`}
         />
       )}
       <Columns>

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { MenuRow } from '../../components/MenuRow';
 import { Screen } from '../../components/Screen';
@@ -8,6 +10,12 @@ export function MoreScreen(): ReactElement {
   const { navigate } = useNavigation();
   return (
     <Screen title="More">
+      <MenuRow
+        icon={MapPin}
+        label="Program map"
+        onPress={() => navigate('ProgramMap')}
+      />
+      <MenuRow icon={Share} label="Export" onPress={() => navigate('Export')} />
       <MenuRow
         icon={Settings}
         label="Settings"

@@ -22,10 +22,12 @@ export function AccountRows(): ReactElement {
     const choice = await ask({
       title: 'Sign out?',
       message: `Your records stay on this phone. To see them again you'll need to sign in as ${email}, so check that this address is right.`,
-      choices: { 'Sign out': 'primary' },
+      choices: { 'Sign out': 'primary', 'Export first': 'secondary' },
     });
     if (choice === 'Sign out') {
       await account.signOut();
+    } else if (choice === 'Export first') {
+      navigate('Export');
     }
   }, 'Not signed out');
 

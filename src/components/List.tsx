@@ -1,0 +1,49 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { QueryResult } from '../hooks/useQuery';
+import { space } from '../theme/sizes';
+import { Loaded } from './Loaded';
+
+interface Props<Item> {
+  query: QueryResult<readonly Item[]> & { loadMore?(): void };
+  renderItem(item: Item, index: number): ReactElement;
+  /** Scrolls away with the rows. */
+  header?: ReactNode;
+  /** Says what to add. */
+  empty: ReactElement;
+}
+
+// FlashList otherwise holds its place, which hides a row added at the top.
+const FOLLOW_THE_TOP = { disabled: true };
+
+/** Fills a `Screen` that doesn't scroll by itself. Only visible rows are drawn. */
+export function List<Item extends { id: string }>({
+  query,
+  renderItem,
+  header,
+  empty,
+}: Props<Item>): ReactElement {
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={item => item.id}
+      renderItem={({ item, index }) => (
+        <View style={styles.row}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={
+        header ? <View style={styles.row}>{header}</View> : null
+      }
+      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+      onEndReached={query.loadMore}
+      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingTop: space.gutter },
+  row: { gap: space.gap, paddingBottom: space.gap },
+});

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+
+export interface GraphLine {
+  colour: string;
+  /** Each point's height, from 0 to 1. */
+  shares: number[];
+}
+
+interface Props {
+  width: number;
+  height: number;
+  /** Each point's distance from the left edge. */
+  xs: number[];
+  lines: GraphLine[];
+  /** The points from which no line leads on to the next. */
+  breaks: number[];
+}
+
+const MOST_DOTS = 31;
+const FULL_HEIGHT = 100;
+/** Room for a dot below the lowest value. */
+const FOOTROOM = 5;
+/** The library draws its highest value this far down, less what it lifts it by. */
+const HEADROOM = 10;
+const LIFT = 11 + FOOTROOM;
+
+/** The lines and dots alone; TimeGraph draws the axes and takes the taps. */
+export function GraphLines({
+  width,
+  height,
+  xs,
+  lines,
+  breaks,
+}: Props): ReactElement {
+  const isAlone = (index: number): boolean =>
+    (index === 0 || breaks.includes(index - 1)) &&
+    (index === xs.length - 1 || breaks.includes(index));
+  const dataSet = lines.map(({ colour, shares }) => ({
+    color: colour,
+    dataPointsColor: colour,
+    dataPointsRadius: 3.5,
+    thickness: 2,
+    lineSegments: breaks.map(index => ({
+      startIndex: index,
+      endIndex: index + 1,
+      color: 'transparent',
+    })),
+    data: shares.map((share, index) => ({
+      value: share * FULL_HEIGHT,
+      // The library spaces points evenly unless each gives its own distance.
+      spacing: (xs[index + 1] ?? width) - xs[index],
+      hideDataPoint: xs.length > MOST_DOTS && !isAlone(index),
+    })),
+  }));
+  return (
+    <View style={styles.lines}>
+      <LineChart
+        // It works out its lines once, and would keep them under new dots.
+        key={JSON.stringify(dataSet)}
+        dataSet={dataSet}
+        width={width}
+        height={height}
+        maxValue={FULL_HEIGHT}
+        initialSpacing={xs[0]}
+        endSpacing={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        yAxisExtraHeight={LIFT}
+        overflowBottom={FOOTROOM}
+        hideAxesAndRules
+        disableScroll
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: {
+    position: 'absolute',
+    top: -HEADROOM,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
+});

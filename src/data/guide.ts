@@ -1,0 +1,56 @@
+import type { GuideItem } from '../domain/entities';
+import type { Records } from './records';
+import { defineTable } from './table';
+
+export const guideItems = defineTable<GuideItem>('guideItems', {
+  id: 'value',
+  title: 'value',
+  kind: 'value',
+  at: 'value',
+  location: 'value',
+  notes: 'value',
+  reminderOn: 'flag',
+  leadMinutes: 'value',
+  done: 'flag',
+});
+
+/** Soonest first. */
+export function upcomingItems(
+  records: Records,
+  limit: number,
+  now: number,
+): Promise<GuideItem[]> {
+  return guideItems.select(
+    records,
+    `WHERE at > ? AND done = 0 ORDER BY at LIMIT ${limit}`,
+    [now],
+  );
+}
+
+/** Done or missed, latest first. */
+export function pastItems(
+  records: Records,
+  limit: number,
+  now: number,
+): Promise<GuideItem[]> {
+  return guideItems.select(
+    records,
+    `WHERE at <= ? OR done = 1 ORDER BY at DESC LIMIT ${limit}`,
+    [now],
+  );
+}
+
+/** The items whose reminders are still to fire, soonest reminder first. */
+export function itemsToRemindOf(
+  records: Records,
+  limit: number,
+  now: number,
+): Promise<GuideItem[]> {
+  return guideItems.select(
+    records,
+    `WHERE at > ?1 AND done = 0 AND reminderOn = 1
+      AND at - leadMinutes * 60000 > CAST(?1 AS INTEGER)
+    ORDER BY at - leadMinutes * 60000, id LIMIT ${limit}`,
+    [now],
+  );
+}

@@ -1,0 +1,46 @@
+import type { Barcode } from '../domain/barcodes';
+import type { SavedFood } from '../domain/entities';
+import { FieldError } from '../domain/failures';
+import type { Records } from './records';
+import { defineTable } from './table';
+
+export const savedFoods = defineTable<SavedFood>('savedFoods', {
+  id: 'value',
+  barcode: 'value',
+  name: 'value',
+  servingLabel: 'value',
+  calories: 'value',
+  proteinG: 'value',
+  carbsG: 'value',
+});
+
+export function allSavedFoods(records: Records): Promise<SavedFood[]> {
+  return savedFoods.select(records, 'ORDER BY name COLLATE NOCASE');
+}
+
+export async function foodWithBarcode(
+  records: Records,
+  readings: Barcode[],
+): Promise<SavedFood | null> {
+  const placeholders = readings.map(() => '?').join(', ');
+  const [food] = await savedFoods.select(
+    records,
+    `WHERE barcode IN (${placeholders})`,
+    readings,
+  );
+  return food ?? null;
+}
+
+export async function saveFood(
+  records: Records,
+  food: SavedFood,
+): Promise<void> {
+  const holder =
+    food.barcode && (await foodWithBarcode(records, [food.barcode]));
+  if (holder && holder.id !== food.id) {
+    throw new FieldError('barcode', `${holder.name} already has this barcode.`);
+  }
+  await savedFoods.save(records, food);
+}
+
+export const removeFood = savedFoods.remove;

@@ -1,0 +1,82 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Layout';
+import { List } from '../../components/List';
+import { Screen } from '../../components/Screen';
+import { SearchBox } from '../../components/SearchBox';
+import { Text } from '../../components/Text';
+import { allSavedFoods } from '../../data/savedFoods';
+import type { SavedFood } from '../../domain/entities';
+import { matchesSearch } from '../../domain/search';
+import { useQuery } from '../../hooks/useQuery';
+import type { ScreenProps } from '../../navigation/routes';
+import { NutritionLines } from '../intake/NutritionLines';
+import { returnToIntakeForm } from './returnToIntakeForm';
+
+export function SavedFoodsScreen({
+  navigation,
+  route,
+}: ScreenProps<'SavedFoods'>): ReactElement {
+  const { picking } = route.params;
+  const [search, setSearch] = useState('');
+  const query = useQuery(allSavedFoods);
+  const hasFoods = Boolean(query.data?.length);
+  const found = query.data?.filter(food => matchesSearch(food.name, search));
+
+  const open = (food: SavedFood): void =>
+    picking
+      ? returnToIntakeForm(navigation, food)
+      : navigation.navigate('SavedFoodForm', { stored: food });
+
+  return (
+    <Screen
+      title={picking ? 'Choose a food' : 'Saved foods'}
+      scroll={false}
+      footer={
+        <Button
+          icon={Plus}
+          label="Add"
+          onPress={() => navigation.navigate('SavedFoodForm', {})}
+        />
+      }
+    >
+      <List
+        query={{ ...query, data: found }}
+        header={
+          hasFoods && (
+            <SearchBox
+              label="Search saved foods"
+              value={search}
+              onChange={setSearch}
+            />
+          )
+        }
+        renderItem={food => (
+          <Card stripe onPress={() => open(food)}>
+            <Row spread>
+              <Text variant="heading">{food.name}</Text>
+              <Text variant="caption" tone="muted">
+                {food.servingLabel}
+              </Text>
+            </Row>
+            <NutritionLines of={food} />
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            icon={Bookmark}
+            title={
+              hasFoods
+                ? 'No saved food has that name'
+                : 'No saved foods yet — add your first'
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}

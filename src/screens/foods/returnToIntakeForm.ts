@@ -1,0 +1,10 @@
+import type { SavedFood } from '../../domain/entities';
+import type { ScreenProps, StackParams } from '../../navigation/routes';
+
+/** Fills in the open Intake form. Logging it is left to the user. */
+export function returnToIntakeForm(
+  navigation: Pick<ScreenProps<keyof StackParams>['navigation'], 'popTo'>,
+  food: SavedFood,
+): void {
+  navigation.popTo('IntakeForm', { type: 'food', food }, { merge: true });
+}

@@ -1,0 +1,1 @@
+export { NotYetScreen as ProgramMapScreen } from '../NotYetScreen';

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Pills } from '../../components/Pills';
+import { Screen } from '../../components/Screen';
+import type { Day } from '../../domain/days';
+import { useToday } from '../../hooks/useClock';
+import { BodyList } from '../body/BodyList';
+import { IntakeDayList } from '../intake/IntakeDayList';
+
+const sections = { body: 'Body', intake: 'Intake' } as const;
+
+export function MetricsScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const [section, setSection] = useState<keyof typeof sections>('body');
+  const today = useToday();
+  // Null follows the clock, so that today stays today past midnight.
+  const [pickedDay, setPickedDay] = useState<Day | null>(null);
+  const day = pickedDay ?? today;
+
+  const add = (): void =>
+    section === 'body'
+      ? navigate('MeasurementForm')
+      : navigate('IntakeForm', { type: 'food', day });
+  const switcher = (
+    <Pills
+      label="Section"
+      options={sections}
+      value={section}
+      onChange={setSection}
+    />
+  );
+
+  return (
+    <Screen
+      title="Metrics"
+      scroll={false}
+      footer={<Button icon={Plus} label="Add" onPress={add} />}
+    >
+      {section === 'body' ? (
+        <BodyList above={switcher} />
+      ) : (
+        <IntakeDayList
+          above={switcher}
+          day={day}
+          onPickDay={picked => setPickedDay(picked < today ? picked : null)}
+        />
+      )}
+    </Screen>
+  );
+}

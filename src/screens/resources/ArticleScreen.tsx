@@ -1,0 +1,1 @@
+export { NotYetScreen as ArticleScreen } from '../NotYetScreen';

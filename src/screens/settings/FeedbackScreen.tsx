@@ -1,0 +1,1 @@
+export { NotYetScreen as FeedbackScreen } from '../NotYetScreen';

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import Target from 'lucide-react-native/icons/target';
+import type { ReactElement } from 'react';
+import { useDialog } from '../../components/Dialog';
+import { Field } from '../../components/form/Field';
+import { SectionTitle } from '../../components/Layout';
+import { MenuRow } from '../../components/MenuRow';
+import { Pills } from '../../components/Pills';
+import type { Settings } from '../../domain/entities';
+import { explain } from '../../domain/failures';
+import { unitSystemNames } from '../../domain/units';
+import { useRecords, useSettings } from '../../hooks/useSession';
+import { HomeOrder } from './HomeOrder';
+
+const choices = {
+  theme: {
+    label: 'Theme',
+    options: { system: 'System', light: 'Light', dark: 'Dark' },
+  },
+  accent: {
+    label: 'Accent',
+    options: { blue: 'Blue', teal: 'Teal', violet: 'Violet', rose: 'Rose' },
+  },
+  units: { label: 'Units', options: unitSystemNames },
+} satisfies {
+  [Key in 'theme' | 'accent' | 'units']: {
+    label: string;
+    options: Record<Settings[Key], string>;
+  };
+};
+
+/** Each choice is saved as it is made. */
+export function Preferences(): ReactElement {
+  const { navigate } = useNavigation();
+  const records = useRecords();
+  const settings = useSettings();
+  const ask = useDialog();
+
+  const save = (changes: Partial<Settings>): void => {
+    records.saveSettings(changes).catch(error =>
+      ask({
+        title: 'Not saved',
+        message: explain(error, 'The cause'),
+        dismissLabel: 'OK',
+      }),
+    );
+  };
+
+  return (
+    <>
+      {(Object.keys(choices) as (keyof typeof choices)[]).map(key => (
+        <Field key={key} label={choices[key].label}>
+          <Pills<string>
+            {...choices[key]}
+            value={settings[key]}
+            onChange={value => save({ [key]: value })}
+          />
+        </Field>
+      ))}
+      <MenuRow
+        icon={Target}
+        label="Daily goals"
+        onPress={() => navigate('Goals')}
+      />
+      <SectionTitle>Order of Home's cards</SectionTitle>
+      <HomeOrder
+        order={settings.homeOrder}
+        onChange={homeOrder => save({ homeOrder })}
+      />
+    </>
+  );
+}

@@ -19,12 +19,12 @@ interface Props {
 }
 
 const MOST_DOTS = 31;
-const FULL_HEIGHT = 100;
-/** Room for a dot below the lowest value. */
+/** The library cuts off a dot on its zero line, so that lies a little lower. */
 const FOOTROOM = 5;
-/** The library draws its highest value this far down, less what it lifts it by. */
+/** It keeps this much room above its highest value, */
 const HEADROOM = 10;
-const LIFT = 11 + FOOTROOM;
+/** and draws its lines this much too high unless given as much extra height. */
+const LIFT = 11;
 
 /** The lines and dots alone; TimeGraph draws the axes and takes the taps. */
 export function GraphLines({
@@ -48,7 +48,7 @@ export function GraphLines({
       color: 'transparent',
     })),
     data: shares.map((share, index) => ({
-      value: share * FULL_HEIGHT,
+      value: FOOTROOM + share * height,
       // The library spaces points evenly unless each gives its own distance.
       spacing: (xs[index + 1] ?? width) - xs[index],
       hideDataPoint: xs.length > MOST_DOTS && !isAlone(index),
@@ -61,15 +61,14 @@ export function GraphLines({
         key={JSON.stringify(dataSet)}
         dataSet={dataSet}
         width={width}
-        height={height}
-        maxValue={FULL_HEIGHT}
+        height={FOOTROOM + height}
+        maxValue={FOOTROOM + height}
         initialSpacing={xs[0]}
         endSpacing={0}
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}
         yAxisExtraHeight={LIFT}
-        overflowBottom={FOOTROOM}
         hideAxesAndRules
         disableScroll
       />

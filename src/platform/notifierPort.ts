@@ -1,0 +1,22 @@
+export type AlertPermission = 'granted' | 'denied';
+
+export interface ScheduledAlert {
+  id: string;
+  title: string;
+  fireAt: number;
+}
+
+/** Local alerts. Nothing here involves a server or a push service. */
+export interface Notifier {
+  /** May show the system's question, so only a user's own tap may call it. */
+  requestPermission(): Promise<AlertPermission>;
+  /** Never asks. Not having been asked yet counts as denied. */
+  permission(): Promise<AlertPermission>;
+  /** Replaces any alert with this id. */
+  schedule(id: string, title: string, fireAt: number): Promise<void>;
+  cancel(id: string): Promise<void>;
+  /** The alerts that are still to fire. */
+  scheduled(): Promise<ScheduledAlert[]>;
+  /** Also takes away those that have fired and are still showing. */
+  cancelAll(): Promise<void>;
+}

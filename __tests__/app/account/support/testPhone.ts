@@ -74,8 +74,12 @@ export class TestPhone {
 
   /** Waits until the work has ended, however it ended, or the app is killed. */
   async attempt(work: () => Promise<unknown>) {
+    const ended = work().catch(() => {});
+    // The work may itself have started a new run, and been killed in it.
     const killed = new Promise<void>(resolve => (this.run.onKill = resolve));
-    await Promise.race([work().catch(() => {}), killed]);
+    if (!this.isKilled) {
+      await Promise.race([ended, killed]);
+    }
   }
 
   /** Readies a new run. It has not launched yet. */

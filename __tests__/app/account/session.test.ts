@@ -1,0 +1,142 @@
+import { ann, annsPhone, bob, credentials, join } from './support/people';
+import { keychain } from '../support/keychain';
+import { isOnDisk, storedAccounts, storedToken } from './support/storage';
+import type { TestPhone } from './support/testPhone';
+
+const newPassword = 'quiet harbour 19';
+const passwordChange = { currentPassword: ann.password, newPassword };
+const emailChange = { email: 'hannah@example.net', password: ann.password };
+
+function annOnServer(phone: TestPhone) {
+  return phone.server.accounts.find(ann.email)!;
+}
+
+describe('a 401 for the token in use', () => {
+  it.each<[string, (phone: TestPhone) => Promise<void>]>([
+    ['a resume', phone => phone.account.resume()],
+    ['a launch', phone => phone.relaunch()],
+    ['the disclaimer', phone => phone.account.acceptDisclaimer()],
+    ['a new password', phone => phone.account.changePassword(passwordChange)],
+    ['a new email', phone => phone.account.changeEmail(emailChange)],
+  ])(
+    'met by %s clears it, cancels alerts, gives a reason and keeps the records',
+    async (_, flow) => {
+      const phone = await annsPhone();
+      annOnServer(phone).tokens = [];
+      await flow(phone).catch(() => {});
+      expect(phone.welcome.departure).toBe('sessionEnded');
+      expect(storedToken()).toBeUndefined();
+      expect(phone.traces.size).toBe(0);
+      expect(isOnDisk(ann.note)).toBe(true);
+    },
+  );
+
+  it('counts although the session changed in another way meanwhile', async () => {
+    const phone = await annsPhone();
+    annOnServer(phone).tokens = [];
+    const check = phone.server.holdNext('readAccount');
+    const resumed = phone.account.resume();
+    await check.reached;
+    await phone.account.declineOfferedRecords();
+    check.release();
+    await resumed;
+    expect(phone.welcome.departure).toBe('sessionEnded');
+  });
+});
+
+describe('nobody is signed out by', () => {
+  it('a wrong password', async () => {
+    const phone = await annsPhone();
+    await expect(
+      phone.account.changePassword({ currentPassword: 'wrong', newPassword }),
+    ).rejects.toMatchObject({ code: 'wrong_password' });
+    expect(storedToken()).toBe(phone.session.token);
+  });
+
+  it.each<[string, (phone: TestPhone) => Promise<unknown>]>([
+    ['a new password', phone => phone.account.changePassword(passwordChange)],
+    [
+      "another person's sign-in",
+      phone => phone.account.signOut().then(() => join(phone, bob)),
+    ],
+  ])('a late 401 for the token from before %s', async (_, replaceToken) => {
+    const phone = await annsPhone();
+    phone.server.answerNext('readAccount', '401');
+    const check = phone.server.holdNext('readAccount');
+    const resumed = phone.account.resume();
+    await check.reached;
+    await replaceToken(phone);
+    check.release();
+    await resumed;
+    expect(storedToken()).toBe(phone.session.token);
+  });
+
+  it.each(['offline', 'timeout', '429', '500', 'wifiPage', 'wifi401'] as const)(
+    'a check answered %s',
+    async answer => {
+      const phone = await annsPhone();
+      phone.server.answer = answer;
+      await phone.relaunch();
+      expect(storedToken()).toBe(phone.session.token);
+    },
+  );
+});
+
+describe('changed credentials', () => {
+  it('outlive a relaunch: the token from a new password', async () => {
+    const phone = await annsPhone();
+    await phone.account.changePassword(passwordChange);
+    await phone.relaunch();
+    expect(annOnServer(phone).tokens).toEqual([phone.session.token]);
+  });
+
+  it('outlive a relaunch: a new email, with its mask', async () => {
+    const phone = await annsPhone();
+    await phone.account.changeEmail(emailChange);
+    expect(storedAccounts()[0].maskedEmail).toBe('h…@example.net');
+    phone.server.answer = 'offline';
+    await phone.relaunch();
+    expect(phone.session.email).toBe(emailChange.email);
+  });
+
+  it('are taken on when the email was changed elsewhere', async () => {
+    const phone = await annsPhone();
+    annOnServer(phone).user.email = emailChange.email;
+    await phone.account.resume();
+    expect(phone.session.email).toBe(emailChange.email);
+    expect(keychain.entries()[0].username).toBe(emailChange.email);
+  });
+
+  it('are not undone by a late 200 that has the old email', async () => {
+    const phone = await annsPhone();
+    const check = phone.server.holdNext('readAccount');
+    const resumed = phone.account.resume();
+    await check.reached;
+    await phone.account.changeEmail(emailChange);
+    check.release();
+    await resumed;
+    expect(phone.session.email).toBe(emailChange.email);
+  });
+});
+
+describe('the disclaimer', () => {
+  it('is never sent unless it was accepted', async () => {
+    const phone = await annsPhone();
+    await phone.account.signOut();
+    await phone.account.signIn(credentials(ann));
+    await phone.account.resume();
+    expect(annOnServer(phone).user.disclaimerAcceptedAt).toBeNull();
+    expect(phone.session.records.settings().disclaimerAcceptedAt).toBeNull();
+  });
+
+  it('lets the app go on when its PUT fails, and is sent again later', async () => {
+    const phone = await annsPhone();
+    phone.server.answerNext('acceptDisclaimer', '500');
+    await phone.account.acceptDisclaimer();
+    expect(phone.session.records.settings().disclaimerAcceptedAt).toBeTruthy();
+    expect(annOnServer(phone).user.disclaimerAcceptedAt).toBeNull();
+
+    await phone.relaunch();
+    expect(annOnServer(phone).user.disclaimerAcceptedAt).toBeTruthy();
+  });
+});

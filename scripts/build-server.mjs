@@ -4,10 +4,14 @@ import { build } from 'esbuild';
 const pathTo = relative => fileURLToPath(new URL(relative, import.meta.url));
 
 /** Bundles the server's own code. Its packages load from node_modules. */
-export async function buildServer(outfile = pathTo('../dist/server/main.mjs')) {
+export async function buildServer(outdir = pathTo('../dist/server')) {
   await build({
     entryPoints: [pathTo('../server/main.ts')],
-    outfile,
+    outdir,
+    outExtension: { '.js': '.mjs' },
+    // Keeps main.ts's late import late.
+    splitting: true,
+    chunkNames: '[name]',
     bundle: true,
     packages: 'external',
     platform: 'node',

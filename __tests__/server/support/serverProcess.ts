@@ -15,7 +15,7 @@ export function buildInTemporaryFolder() {
   symlinkSync(join(projectRoot, 'node_modules'), join(folder, 'node_modules'));
   execFileSync(process.execPath, [
     join(projectRoot, 'scripts/build-server.mjs'),
-    join(folder, 'server/main.mjs'),
+    join(folder, 'server'),
   ]);
   return folder;
 }

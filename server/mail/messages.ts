@@ -41,7 +41,7 @@ export function emailChanged(to: string): Message {
     subject: 'Your email was changed',
     text: paragraphs(
       `Your ${PRODUCT_NAME} account now uses a different email address. This one no longer signs in.`,
-      'If this was not you, someone knows your password. Your health records are only on your phone, out of their reach. Open the app now, export your records, and change the password and email in Settings.',
+      'If this was not you, someone knows your password. Your health records are only on your phone, out of their reach. If the app is still signed in, export your records, then change the password and email in Settings.',
     ),
   };
 }

@@ -15,13 +15,16 @@ const LANES = Math.min(
 /** A few seconds of work. Past that, a quick 503 serves the caller better. */
 const MAX_WAITING = 64 * LANES;
 
+/** With a second hash handed over, a thread never waits for the event loop. */
+const FULL_SPEED = 2 * LANES;
+const ONE_CORE_SPARE = Math.max(1, LANES - 1);
 const SPARE_CORE_MS = 100;
 
 type Job = () => Promise<unknown>;
 
 /** Hashes passwords off the event loop, a bounded number at a time. */
 export class Hasher {
-  private readonly queue = fastq.promise((job: Job) => job(), LANES);
+  private readonly queue = fastq.promise((job: Job) => job(), FULL_SPEED);
   private readonly decoyHash = hashSync(randomBytes(32), HASH_COST);
   private spareCoreUntil = 0;
 
@@ -48,7 +51,7 @@ export class Hasher {
       throw new Refusal('unavailable');
     }
     const sparing = performance.now() < this.spareCoreUntil;
-    this.queue.concurrency = sparing ? Math.max(1, LANES - 1) : LANES;
+    this.queue.concurrency = sparing ? ONE_CORE_SPARE : FULL_SPEED;
     return this.queue.push(job) as Promise<Result>;
   }
 }

@@ -21,7 +21,7 @@ try {
   for (const signal of ['SIGTERM', 'SIGINT']) {
     // Under npm, Ctrl-C arrives twice: from the terminal and from npm.
     process.on(signal, () => {
-      setTimeout(() => process.exit(), STOP_DEADLINE_MS).unref();
+      setTimeout(() => process.exit(1), STOP_DEADLINE_MS).unref();
       stopping ??= server.stop();
     });
   }

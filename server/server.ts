@@ -1,4 +1,3 @@
-import type { FastifyInstance } from 'fastify';
 import type { Services } from './accounts/services';
 import { openDatabase } from './database/open';
 import { startHousekeeping } from './housekeeping';
@@ -13,13 +12,6 @@ export interface RunningServer {
   address: string;
   /** Finishes the requests and mails under way, then closes the database. */
   stop(): Promise<void>;
-}
-
-/** Node would keep a connection that falls idle after the closing began. */
-async function finishRequests(app: FastifyInstance): Promise<void> {
-  const reaper = setInterval(() => app.server.closeIdleConnections(), 50);
-  await app.close();
-  clearInterval(reaper);
 }
 
 export async function startServer(
@@ -45,7 +37,7 @@ export async function startServer(
     address,
     async stop() {
       stopHousekeeping();
-      await finishRequests(app);
+      await app.close();
       await services.outbox.drained();
       await database.queries.destroy();
     },

@@ -52,9 +52,10 @@ describeEngines('faults', engine => {
     });
   });
 
-  test('SIGTERM finishes a request in flight, then exits cleanly', async () => {
+  test('SIGTERM finishes a request in flight, and waits for no unused connection', async () => {
     const input = newInput();
     const body = JSON.stringify(input);
+    await openConnection(server.address());
     const connection = await openConnection(server.address());
     connection.socket.write(
       `POST /auth/signup HTTP/1.1\r\nhost: x\r\nexpect: 100-continue\r\ncontent-type: application/json\r\ncontent-length: ${body.length}\r\n\r\n`,

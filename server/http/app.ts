@@ -8,6 +8,7 @@ import { Refusal } from '../refusal';
 import { servesHttps, type Settings } from '../settings';
 import { registerApi } from './api';
 import { registerBrowserApp } from './browserApp';
+import { closeUnusedConnections } from './closing';
 import { commonHeaders, documentPolicy } from './headers';
 import { registerPages } from './pages/pages';
 import { refuseUnreadable, sendRefusal } from './refusals';
@@ -31,6 +32,7 @@ export function createApp(
     frameworkErrors: (error, _request, reply) => sendRefusal(reply, error),
   });
   app.server.on('checkExpectation', app.routing);
+  closeUnusedConnections(app);
 
   const headers = new Map(Object.entries(commonHeaders(servesHttps(settings))));
   app.addHook('onRequest', (_request, reply, done) => {

@@ -4,7 +4,9 @@ import { buildSettings } from '../../../src/platform/buildSettings';
 import { apiReply, type Reply } from '../../support/fakeAnswers';
 import { FAKE_ADDRESS, FakeApi } from '../../support/fakeApi';
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+});
 
 describe('a release build', () => {
   function addressFor(apiUrl: string) {

@@ -1,5 +1,5 @@
 import { tokenStore } from '../../../src/platform/tokenStore';
-import { everyAnswer, type Answer } from '../../support/fakeAnswers';
+import type { Answer } from '../../support/fakeAnswers';
 import { keychain } from '../support/keychain';
 import { sqlite } from '../support/sqlite';
 import { Ledger } from './support/ledger';
@@ -66,7 +66,7 @@ async function recover(scenario: Scenario, scene: Scene, mishap: Mishap) {
   expect([...phone.traces]).toEqual([phone.session.accountId]);
 }
 
-/** Strikes each step in turn, and last of all none. Gives the steps struck. */
+/** Strikes each step in turn, and last of all none. Gives their number. */
 async function strikeEveryStep(
   scenario: Scenario,
   answer: Answer,
@@ -90,9 +90,7 @@ async function strikeEveryStep(
 }
 
 describe.each(Object.entries(scenarios))('%s', (_, scenario) => {
-  const answers: Answer[] = scenario.usesNetwork ? everyAnswer : ['normal'];
-
-  describe.each(answers)('answered %s', answer => {
+  describe.each(scenario.answers)('answered %s', answer => {
     it.each(mishaps)('holds with a %s at every step', async mishap => {
       const stepsStruck = await strikeEveryStep(scenario, answer, mishap);
       expect(stepsStruck).toBeGreaterThan(0);

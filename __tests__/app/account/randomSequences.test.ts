@@ -150,6 +150,12 @@ it('keeps its promises through random sequences by two people', async () => {
     await checkEveryoneGetsIn(phone, ledger);
   });
 
-  await fc.assert(property, { seed: 1, numRuns: 60, skipEqualValues: true });
+  await fc.assert(property, {
+    seed: 1,
+    numRuns: 60,
+    // Shrinking can outlast Jest's timeout, which would hide the sequence.
+    interruptAfterTimeLimit: 120_000,
+    markInterruptAsFailure: true,
+  });
   expect([...screensSeen].sort()).toEqual(Object.keys(actions).sort());
 });

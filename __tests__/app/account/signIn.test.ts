@@ -1,3 +1,4 @@
+import type { Answer } from '../../support/fakeAnswers';
 import { keychain } from '../support/keychain';
 import { reinstall } from '../support/phone';
 import { sqlite } from '../support/sqlite';
@@ -116,14 +117,14 @@ describe('launch', () => {
 });
 
 describe.each(['signIn', 'signUp'] as const)('%s', flow => {
-  it.each([
+  it.each<[Answer, RegExp]>([
     ['offline', /You're offline/],
     ['wifiPage', /You're offline/],
     ['wifi401', /You're offline/],
     ['timeout', /too long.*Try again/],
     ['429', /try again/],
     ['500', /Try again/],
-  ] as const)('answered %s says so and saves nothing', async (answer, text) => {
+  ])('answered %s says so and saves nothing', async (answer, text) => {
     const phone = await phoneAtWelcome();
     phone.server.answer = answer;
     await expect(phone.account[flow](credentials(ann))).rejects.toThrow(text);

@@ -22,7 +22,7 @@ export class Ledger {
 
   constructor(
     private readonly phone: TestPhone,
-    readonly notes: LoggedNote[] = [],
+    public notes: LoggedNote[] = [],
   ) {}
 
   async log(text: string) {
@@ -59,6 +59,7 @@ export class Ledger {
     expect({
       erasedWithoutConsent: lost.filter(note => !this.mayBeErased(note)),
     }).toEqual({ erasedWithoutConsent: [] });
+    this.notes = kept;
 
     if (this.phone.isKilled) {
       return;

@@ -1,3 +1,4 @@
+import { everyAnswer, type Answer } from '../../../support/fakeAnswers';
 import type { Ledger } from './ledger';
 import { ann, credentials, notesIn, vanish } from './people';
 import { isOnDisk, storedDeletion, storedToken } from './storage';
@@ -12,7 +13,8 @@ export interface Scene {
 
 /** Each starts at Welcome, on a phone where Bob has left records. */
 export interface Scenario {
-  usesNetwork: boolean;
+  /** A flow that makes no call is run offline only. */
+  answers: Answer[];
   arrange(scene: Scene): Promise<unknown>;
   /** The flow that is interrupted. */
   act(scene: Scene): Promise<unknown>;
@@ -65,7 +67,7 @@ async function finishDeletion(scene: Scene) {
 
 export const scenarios: Record<string, Scenario> = {
   'sign-up': {
-    usesNetwork: true,
+    answers: everyAnswer,
     arrange: async () => {},
     act: ({ phone }) => phone.account.signUp(credentials(ann)),
     finish: async ({ phone }) => {
@@ -76,13 +78,13 @@ export const scenarios: Record<string, Scenario> = {
     },
   },
   'sign-in': {
-    usesNetwork: true,
+    answers: everyAnswer,
     arrange: annJoinsAndLeaves,
     act: ({ phone }) => phone.account.signIn(credentials(ann)),
     finish: seeOwnRecords,
   },
   'sign-out': {
-    usesNetwork: true,
+    answers: everyAnswer,
     arrange: annJoins,
     act: ({ phone }) => phone.account.signOut(),
     finish: async scene => {
@@ -94,13 +96,13 @@ export const scenarios: Record<string, Scenario> = {
     },
   },
   deletion: {
-    usesNetwork: true,
+    answers: everyAnswer,
     arrange: annJoins,
     act: ({ ledger }) => ledger.deleteAccount(),
     finish: finishDeletion,
   },
   'the launch after a deletion whose answer was lost': {
-    usesNetwork: false,
+    answers: ['normal'],
     startsClosed: true,
     arrange: async scene => {
       await annJoins(scene);
@@ -111,7 +113,7 @@ export const scenarios: Record<string, Scenario> = {
     finish: finishDeletion,
   },
   'finding the account deleted elsewhere': {
-    usesNetwork: false,
+    answers: ['normal'],
     arrange: annJoins,
     act: ({ phone }) => vanish(phone),
     finish: async ({ phone, annId }) => {
@@ -121,7 +123,7 @@ export const scenarios: Record<string, Scenario> = {
     },
   },
   'keeping offered records': {
-    usesNetwork: false,
+    answers: ['offline'],
     arrange: async scene => {
       await annJoins(scene);
       await vanish(scene.phone);
@@ -134,7 +136,7 @@ export const scenarios: Record<string, Scenario> = {
     },
   },
   'erasing from Welcome': {
-    usesNetwork: false,
+    answers: ['offline'],
     arrange: annJoinsAndLeaves,
     act: ({ ledger, annId }) => ledger.eraseFromWelcome(annId),
     finish: async scene => {

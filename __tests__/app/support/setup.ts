@@ -1,8 +1,14 @@
 import { NativeModules } from 'react-native';
+import { fileSystem, nativeFileSystem } from './fileSystem';
+import { htmlToPdf, nativeHtmlToPdf } from './htmlToPdf';
 import { keychain, nativeKeychain } from './keychain';
+import { nativeShare, share } from './share';
 import { sqlite } from './sqlite';
 
 NativeModules.RNKeychainManager = nativeKeychain;
+NativeModules.RNFSManager = nativeFileSystem;
+NativeModules.RNShare = nativeShare;
+NativeModules.HtmlToPdf = nativeHtmlToPdf;
 
 jest.mock(
   'react-native-sqlite-storage',
@@ -18,4 +24,7 @@ require('@shopify/flash-list/jestSetup');
 beforeEach(() => {
   sqlite.reset();
   keychain.reset();
+  fileSystem.reset();
+  share.reset();
+  htmlToPdf.reset();
 });

@@ -1,0 +1,87 @@
+import RNFS from 'react-native-fs';
+import { generatePDF } from 'react-native-html-to-pdf';
+import Share from 'react-native-share';
+import { createSerialQueue } from '../domain/serialQueue';
+import { ExportStopped, type ExportDraft } from './exportDraft';
+import { randomId } from './randomId';
+
+export const handOverHints = {
+  csv: 'The share sheet opens with one file for each kind of record.',
+  pdf: 'The share sheet opens with the report.',
+};
+
+// Android shares files from the cache folder only.
+const EXPORTS_FOLDER = `${RNFS.CachesDirectoryPath}/exports`;
+// The PDF library writes to the temporary folder, under a name that starts so.
+const RAW_PDF_PREFIX = 'bariatric-export-';
+// Only iOS reads these; its page is beige by default. Android follows the CSS.
+const PDF_PAGE = { padding: 36, bgColor: '#FFFFFF' };
+
+const onDisk = createSerialQueue();
+// The library converts one at a time. Removal never waits for this slow queue.
+const inConverter = createSerialQueue();
+let removals = 0;
+
+async function remove(folder: string, rawPdfPrefix: string): Promise<void> {
+  if (await RNFS.exists(folder)) {
+    await RNFS.unlink(folder);
+  }
+  for (const { name, path } of await RNFS.readDir(
+    RNFS.TemporaryDirectoryPath,
+  )) {
+    if (name.startsWith(rawPdfPrefix)) {
+      await RNFS.unlink(path);
+    }
+  }
+}
+
+/** Also stops every export under way. Succeeds when there is nothing to do. */
+export function removeExportFiles(): Promise<void> {
+  removals += 1;
+  return onDisk(() => remove(EXPORTS_FOLDER, RAW_PDF_PREFIX));
+}
+
+export function startExportDraft(): ExportDraft {
+  // A folder of its own, as another app may still be reading the last export.
+  const id = randomId();
+  const folder = `${EXPORTS_FOLDER}/${id}`;
+  const rawPdfName = RAW_PDF_PREFIX + id;
+  const paths = new Set<string>();
+  const removalsAtStart = removals;
+
+  const requireCurrent = (): void => {
+    if (removals !== removalsAtStart) {
+      throw new ExportStopped();
+    }
+  };
+  const put = (
+    fileName: string,
+    write: (path: string) => Promise<void>,
+  ): Promise<void> =>
+    onDisk(async () => {
+      requireCurrent();
+      const path = `${folder}/${fileName}`;
+      await RNFS.mkdir(folder);
+      await write(path);
+      paths.add(path);
+    });
+
+  return {
+    append: (fileName, text) =>
+      put(fileName, path => RNFS.appendFile(path, text, 'utf8')),
+    addPdf: async (fileName, html) => {
+      const { filePath } = await inConverter(() => {
+        requireCurrent();
+        return generatePDF({ ...PDF_PAGE, html, fileName: rawPdfName });
+      });
+      await put(fileName, path => RNFS.moveFile(filePath, path));
+    },
+    // The files stay afterwards: the chosen app may read them much later.
+    handOver: async () => {
+      requireCurrent();
+      const urls = [...paths].map(path => `file://${path}`);
+      await Share.open({ urls, failOnCancel: false });
+    },
+    discard: () => onDisk(() => remove(folder, rawPdfName)),
+  };
+}

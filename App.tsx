@@ -1,16 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { AccountContext } from './src/hooks/useAccount';
+import { ServicesContext } from './src/hooks/useServices';
 import { AppRoot } from './src/navigation/AppRoot';
-import { createDeviceAccount } from './src/services/deviceAccount';
+import { devicePorts } from './src/services/devicePorts';
+import { createServices } from './src/services/services';
 
 export default function App(): ReactElement {
-  const [account] = useState(createDeviceAccount);
+  const [services] = useState(() => createServices(devicePorts()));
   return (
     <SafeAreaProvider>
-      <AccountContext value={account}>
+      <ServicesContext value={services}>
         <AppRoot />
-      </AccountContext>
+      </ServicesContext>
     </SafeAreaProvider>
   );
 }

@@ -27,17 +27,19 @@ export function upcomingItems(
   );
 }
 
-/** Done or missed, latest first. */
-export function pastItems(
+/** The upcoming items, then those that are done or missed, latest first. */
+export async function guideOverview(
   records: Records,
   limit: number,
   now: number,
 ): Promise<GuideItem[]> {
-  return guideItems.select(
+  const upcoming = await upcomingItems(records, limit, now);
+  const past = await guideItems.select(
     records,
-    `WHERE at <= ? OR done = 1 ORDER BY at DESC LIMIT ${limit}`,
+    `WHERE at <= ? OR done = 1 ORDER BY at DESC LIMIT ${limit - upcoming.length}`,
     [now],
   );
+  return [...upcoming, ...past];
 }
 
 /** The items whose reminders are still to fire, soonest reminder first. */
@@ -46,6 +48,7 @@ export function itemsToRemindOf(
   limit: number,
   now: number,
 ): Promise<GuideItem[]> {
+  // The cast is for Android, which binds the number as text.
   return guideItems.select(
     records,
     `WHERE at > ?1 AND done = 0 AND reminderOn = 1

@@ -1,5 +1,11 @@
 import type { Contact, Medication, Program, Surgery } from '../domain/entities';
-import { defineTable } from './table';
+import {
+  profileSections,
+  type ProfileRow,
+  type ProfileSectionName,
+} from '../domain/profile';
+import type { Records } from './records';
+import { defineTable, type Table } from './table';
 
 export const programs = defineTable<Program>('programs', {
   id: 'value',
@@ -32,3 +38,21 @@ export const surgeries = defineTable<Surgery>('surgeries', {
   hospital: 'value',
   notes: 'value',
 });
+
+/** A section's table, as the shared list and form use it. */
+export function profileTable(section: ProfileSectionName): Table<ProfileRow> {
+  const tables = { programs, contacts, medications, surgeries };
+  // Each section's fields are typed against its entity, so the rows do fit.
+  return tables[section] as unknown as Table<ProfileRow>;
+}
+
+export function profileRows(
+  records: Records,
+  section: ProfileSectionName,
+): Promise<ProfileRow[]> {
+  const [{ name }] = profileSections[section].fields;
+  return profileTable(section).select(
+    records,
+    `ORDER BY ${name} COLLATE NOCASE`,
+  );
+}

@@ -1,4 +1,4 @@
-import { clockTimeOf } from './days';
+import { clockTimeOf, dayOf, formatDay } from './days';
 import type { GuideItem, GuideKind } from './entities';
 
 export type GuideStatus = 'upcoming' | 'done' | 'missed';
@@ -8,7 +8,12 @@ export const guideKindNames: Record<GuideKind, string> = {
   test: 'Test',
 };
 
-export const leadNames = { 15: '15 min', 60: '1 h', 1440: '1 day' } as const;
+/** By the number of minutes. */
+export const leadNames: Record<string, string> = {
+  15: '15 min',
+  60: '1 h',
+  1440: '1 day',
+};
 
 const MINUTE_MS = 60_000;
 
@@ -31,6 +36,10 @@ export function reminderTimeOf({
 
 /** It shows on a locked screen, so it names no health detail. */
 export function reminderTitleOf(item: GuideItem): string {
-  const when = item.leadMinutes === 1440 ? 'tomorrow at' : 'at';
-  return `${guideKindNames[item.kind]} ${when} ${clockTimeOf(item.at)}`;
+  const day = dayOf(item.at);
+  const weekday =
+    day === dayOf(reminderTimeOf(item))
+      ? ''
+      : ` on ${formatDay(day, 'weekday')}`;
+  return `${guideKindNames[item.kind]}${weekday} at ${clockTimeOf(item.at)}`;
 }

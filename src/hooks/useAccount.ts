@@ -1,16 +1,11 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import type { Account } from '../account/account';
 import type { SignInState } from '../account/signInMachine';
 import type { DeviceAccount } from '../data/device';
-
-export const AccountContext = createContext<Account | null>(null);
+import { useServices } from './useServices';
 
 export function useAccount(): Account {
-  const account = useContext(AccountContext);
-  if (!account) {
-    throw new Error('useAccount needs an AccountContext above it.');
-  }
-  return account;
+  return useServices().account;
 }
 
 export function useSignInState(): SignInState {

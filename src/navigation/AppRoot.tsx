@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import type { Session } from '../account/signInMachine';
 import type { Settings } from '../domain/entities';
-import { useAccount, useSignInState } from '../hooks/useAccount';
+import { useSignInState } from '../hooks/useAccount';
+import { useServices } from '../hooks/useServices';
 import { SessionContext, useSession, useSettings } from '../hooks/useSession';
 import { onResume } from '../platform/onResume';
 import { ThemeProvider } from '../theme/ThemeProvider';
@@ -29,13 +30,13 @@ function SignedIn(): ReactElement {
 
 /** Follows the account's state from launch to the tabs. */
 export function AppRoot(): ReactElement {
-  const account = useAccount();
+  const { launch, account } = useServices();
   const state = useSignInState();
 
   useEffect(() => {
-    account.launch();
+    launch();
     return onResume(account.resume);
-  }, [account]);
+  }, [launch, account]);
 
   if (state.phase === 'signedIn') {
     return (

@@ -3,11 +3,12 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { GuideScreen } from '../screens/guide/GuideScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MetricsScreen } from '../screens/metrics/MetricsScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
-import { NotYetScreen } from '../screens/NotYetScreen';
 import { ResourcesScreen } from '../screens/resources/ResourcesScreen';
+import { useMealTimerAlert } from '../screens/timers/useMealTimerAlert';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -18,11 +19,13 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
 );
 
 export function Tabs(): ReactElement {
+  // The tabs lie under every other screen, so this is heard from any of them.
+  useMealTimerAlert();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Metrics" component={MetricsScreen} />
-      <Tab.Screen name="Guide" component={NotYetScreen} />
+      <Tab.Screen name="Guide" component={GuideScreen} />
       <Tab.Screen name="Resources" component={ResourcesScreen} />
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>

@@ -3,11 +3,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Barcode } from '../domain/barcodes';
 import type { Day } from '../domain/days';
 import type {
+  GuideItem,
   IntakeEntry,
   IntakeType,
   Measurement,
   SavedFood,
 } from '../domain/entities';
+import type { ProfileRow, ProfileSectionName } from '../domain/profile';
 
 export type TabParams = {
   Home: undefined;
@@ -44,6 +46,11 @@ export type StackParams = {
   /** With a barcode, it came from the scanner and returns to the Intake form. */
   SavedFoodForm: { stored?: SavedFood; barcode?: Barcode };
   Goals: undefined;
+  GuideItemForm: { stored: GuideItem } | undefined;
+  Timers: undefined;
+  Profile: undefined;
+  ProfileList: { section: ProfileSectionName };
+  ProfileForm: { section: ProfileSectionName; stored?: ProfileRow };
   Category: { category: string };
   Article: { id: string };
   ProgramMap: undefined;

@@ -15,16 +15,21 @@ import { ExportScreen } from '../screens/export/ExportScreen';
 import { SavedFoodFormScreen } from '../screens/foods/SavedFoodFormScreen';
 import { SavedFoodsScreen } from '../screens/foods/SavedFoodsScreen';
 import { ScannerScreen } from '../screens/foods/ScannerScreen';
+import { GuideItemFormScreen } from '../screens/guide/GuideItemFormScreen';
 import { IntakeFormScreen } from '../screens/intake/IntakeFormScreen';
 import { IntakeTrendsScreen } from '../screens/intake/IntakeTrendsScreen';
 import { ProgramMapScreen } from '../screens/map/ProgramMapScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { ProfileFormScreen } from '../screens/profile/ProfileFormScreen';
+import { ProfileListScreen } from '../screens/profile/ProfileListScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ArticleScreen } from '../screens/resources/ArticleScreen';
 import { CategoryScreen } from '../screens/resources/CategoryScreen';
 import { FeedbackScreen } from '../screens/settings/FeedbackScreen';
 import { GoalsScreen } from '../screens/settings/GoalsScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TimersScreen } from '../screens/timers/TimersScreen';
 import type { StackParams } from './routes';
 import { Tabs } from './Tabs';
 
@@ -62,6 +67,11 @@ export const stages = {
       <Screen name="Scanner" component={ScannerScreen} />
       <Screen name="SavedFoods" component={SavedFoodsScreen} />
       <Screen name="SavedFoodForm" component={SavedFoodFormScreen} />
+      <Screen name="GuideItemForm" component={GuideItemFormScreen} />
+      <Screen name="Timers" component={TimersScreen} />
+      <Screen name="Profile" component={ProfileScreen} />
+      <Screen name="ProfileList" component={ProfileListScreen} />
+      <Screen name="ProfileForm" component={ProfileFormScreen} />
       <Screen name="Category" component={CategoryScreen} />
       <Screen name="Article" component={ArticleScreen} />
       <Screen name="ProgramMap" component={ProgramMapScreen} />

@@ -17,6 +17,5 @@ export interface Notifier {
   cancel(id: string): Promise<void>;
   /** The alerts that are still to fire. */
   scheduled(): Promise<ScheduledAlert[]>;
-  /** Also takes away those that have fired and are still showing. */
   cancelAll(): Promise<void>;
 }

@@ -30,15 +30,9 @@ export function WelcomeNotices(): ReactElement | null {
     return null;
   }
   const { departure, accounts } = state;
-  const claimsErasure =
-    departure === 'accountDeleted' || departure === 'recordsErased';
-  const isUntrue =
-    claimsErasure && accounts.some(each => each.deletion === 'confirmed');
   return (
     <>
-      {departure && !isUntrue && (
-        <Notice kind="news" message={departures[departure]} />
-      )}
+      {departure && <Notice kind="news" message={departures[departure]} />}
       {accounts.map(each => (
         <Notice key={each.id} kind="warning" message={warningFor(each)}>
           <LeftAccountActions leftAccount={each} />

@@ -7,15 +7,16 @@ import { useSettings } from '../../hooks/useSession';
 import { UnconfirmedDeletionBanner } from '../account/UnconfirmedDeletionBanner';
 import { IntakeTotalsCard } from '../intake/IntakeTotalsCard';
 import { LatestBody } from './LatestBody';
+import { NextGuideItem } from './NextGuideItem';
 import { QuickLog } from './QuickLog';
 
 export function HomeScreen(): ReactElement {
   const today = useToday();
-  const cards: Record<HomeCard, ReactElement | null> = {
+  const cards: Record<HomeCard, ReactElement> = {
     intake: <IntakeTotalsCard day={today} />,
     quickLog: <QuickLog />,
     body: <LatestBody />,
-    guide: null,
+    guide: <NextGuideItem />,
   };
   return (
     <Screen title="Home">

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
+import Timer from 'lucide-react-native/icons/timer';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { MenuRow } from '../../components/MenuRow';
 import { Screen } from '../../components/Screen';
@@ -10,6 +12,12 @@ export function MoreScreen(): ReactElement {
   const { navigate } = useNavigation();
   return (
     <Screen title="More">
+      <MenuRow
+        icon={UserRound}
+        label="Profile"
+        onPress={() => navigate('Profile')}
+      />
+      <MenuRow icon={Timer} label="Timers" onPress={() => navigate('Timers')} />
       <MenuRow
         icon={MapPin}
         label="Program map"

@@ -1,0 +1,92 @@
+import type { Contact, Medication, Program, Surgery } from './entities';
+
+export type ProfileFieldKind =
+  'text' | 'phone' | 'email' | 'note' | 'date' | 'flag';
+
+export interface ProfileField<Name = string> {
+  name: Name;
+  label: string;
+  kind: ProfileFieldKind;
+}
+
+export interface ProfileSection<Entity = Record<string, unknown>> {
+  title: string;
+  /** One of its rows, as in "Edit contact". */
+  noun: string;
+  emptyPrompt: string;
+  /** The first is required, and names the row. */
+  fields: ProfileField<keyof Entity & string>[];
+}
+
+/** A row of any section, as the shared list and form see it. */
+export type ProfileRow = { id: string } & Record<
+  string,
+  string | boolean | null
+>;
+
+export type ProfileSectionName =
+  'programs' | 'contacts' | 'medications' | 'surgeries';
+
+const name = { name: 'name', label: 'Name', kind: 'text' } as const;
+
+const programs: ProfileSection<Program> = {
+  title: 'Program',
+  noun: 'program',
+  emptyPrompt: 'No program yet — add yours',
+  fields: [
+    name,
+    { name: 'role', label: 'Role in your care', kind: 'text' },
+    { name: 'startDate', label: 'Start date', kind: 'date' },
+    { name: 'surgeon', label: 'Surgeon', kind: 'text' },
+  ],
+};
+
+const contacts: ProfileSection<Contact> = {
+  title: 'Contacts',
+  noun: 'contact',
+  emptyPrompt: 'No contacts yet — add your first',
+  fields: [
+    name,
+    { name: 'role', label: 'Role', kind: 'text' },
+    { name: 'phone', label: 'Phone', kind: 'phone' },
+    { name: 'email', label: 'Email', kind: 'email' },
+  ],
+};
+
+const medications: ProfileSection<Medication> = {
+  title: 'Medications',
+  noun: 'medication',
+  emptyPrompt: 'No medications yet — add your first',
+  fields: [
+    name,
+    { name: 'dose', label: 'Dose', kind: 'text' },
+    { name: 'schedule', label: 'Schedule', kind: 'text' },
+    { name: 'active', label: 'Active', kind: 'flag' },
+  ],
+};
+
+const surgeries: ProfileSection<Surgery> = {
+  title: 'Surgery',
+  noun: 'surgery',
+  emptyPrompt: 'No surgery yet — add one, past or planned',
+  fields: [
+    { name: 'type', label: 'Type', kind: 'text' },
+    { name: 'date', label: 'Date', kind: 'date' },
+    { name: 'hospital', label: 'Hospital', kind: 'text' },
+    { name: 'notes', label: 'Notes', kind: 'note' },
+  ],
+};
+
+export const profileSections: Record<ProfileSectionName, ProfileSection> = {
+  programs,
+  contacts,
+  medications,
+  surgeries,
+};
+
+export function titleOfRow(
+  { fields }: ProfileSection,
+  row: ProfileRow,
+): string {
+  return String(row[fields[0].name]);
+}

@@ -1,0 +1,68 @@
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AuthorizationStatus,
+  TriggerType,
+  type NotificationSettings,
+  type TimestampTrigger,
+} from 'react-native-notify-kit';
+import type { AlertPermission, Notifier } from './notifierPort';
+
+const CHANNEL = {
+  id: 'reminders',
+  name: 'Reminders and timers',
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
+
+function permissionOf({
+  authorizationStatus,
+}: NotificationSettings): AlertPermission {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED
+    ? 'granted'
+    : 'denied';
+}
+
+/** Hands alerts to the operating system, which fires them with the app closed. */
+export const notifier: Notifier = {
+  requestPermission: async () =>
+    permissionOf(await notifee.requestPermission({ badge: false })),
+
+  permission: async () => permissionOf(await notifee.getNotificationSettings()),
+
+  schedule: async (id, title, fireAt) => {
+    const channelId = await notifee.createChannel(CHANNEL);
+    await notifee.createTriggerNotification(
+      {
+        id,
+        title,
+        android: { channelId, smallIcon: 'ic_notification' },
+        ios: { sound: 'default' },
+      },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: fireAt,
+        // The library makes it inexact where Android allows no better.
+        alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+      },
+    );
+  },
+
+  cancel: id => notifee.cancelTriggerNotification(id),
+
+  scheduled: async () =>
+    (await notifee.getTriggerNotifications()).map(
+      ({ notification, trigger }) => ({
+        id: notification.id ?? '',
+        title: notification.title ?? '',
+        fireAt: (trigger as TimestampTrigger).timestamp,
+      }),
+    ),
+
+  cancelAll: () => notifee.cancelAllNotifications(),
+};
+
+export const alertsCaveat: string | null = null;
+
+// Without a handler, the library warns at each alert that fires in the background.
+notifee.onBackgroundEvent(async () => {});

@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+import { useDialog } from '../../components/Dialog';
+import { FormScreen } from '../../components/form/FormScreen';
+import { MomentField } from '../../components/form/MomentField';
+import { PillsField } from '../../components/form/PillsField';
+import { TextField } from '../../components/form/TextField';
+import { TickField } from '../../components/form/TickField';
+import { Columns } from '../../components/Layout';
+import {
+  blankGuideItem,
+  guideItemInputOf,
+  guideItemRule,
+} from '../../domain/forms/guideItem';
+import { guideKindNames } from '../../domain/guide';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useRecordId } from '../../hooks/useRecordId';
+import { useServices } from '../../hooks/useServices';
+import { useRecords } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+import { ReminderFields } from './ReminderFields';
+
+export function GuideItemFormScreen({
+  route,
+}: ScreenProps<'GuideItemForm'>): ReactElement {
+  const stored = route.params?.stored;
+  const records = useRecords();
+  const { reminders } = useServices();
+  const ask = useDialog();
+  const id = useRecordId(stored);
+  const [shown] = useState(() => stored ?? blankGuideItem());
+  const form = useCheckedForm({
+    rule: guideItemRule(shown.at),
+    initial: guideItemInputOf(shown),
+    onSubmit: async item => {
+      if (!(await reminders.saveItem(records, { ...item, id }))) {
+        await ask({
+          title: 'Saved, but no reminder is set',
+          message:
+            "The phone didn't accept the reminder. The app will try again each time you open it.",
+          dismissLabel: 'OK',
+        });
+      }
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen
+      title={stored ? 'Edit guide item' : 'New guide item'}
+      form={form}
+      deletion={
+        stored && {
+          what: stored.title,
+          remove: () => reminders.removeItem(records, id),
+        }
+      }
+    >
+      <TextField control={control} name="title" label="Title" />
+      <PillsField
+        control={control}
+        name="kind"
+        label="Kind"
+        options={guideKindNames}
+      />
+      <Columns>
+        <MomentField
+          control={control}
+          name="when.day"
+          mode="date"
+          label="Date"
+        />
+        <MomentField
+          control={control}
+          name="when.time"
+          mode="time"
+          label="Time"
+        />
+      </Columns>
+      <TickField control={control} name="done" label="Done" />
+      <ReminderFields form={form} />
+      <TextField
+        control={control}
+        name="location"
+        label="Location"
+        placeholder="Optional"
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        kind="note"
+        placeholder="Optional"
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { FormScreen } from '../../components/form/FormScreen';
+import { MomentField } from '../../components/form/MomentField';
+import { TextField } from '../../components/form/TextField';
+import { TickField } from '../../components/form/TickField';
+import { profileTable } from '../../data/profile';
+import {
+  profileInputOf,
+  profileRule,
+  type ProfileInput,
+} from '../../domain/forms/profile';
+import {
+  profileSections,
+  titleOfRow,
+  type ProfileField,
+} from '../../domain/profile';
+import { useCheckedForm, type FormControl } from '../../hooks/useCheckedForm';
+import { useRecordId } from '../../hooks/useRecordId';
+import { useRecords } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/routes';
+
+interface InputProps {
+  control: FormControl<ProfileInput>;
+  field: ProfileField;
+  optional: boolean;
+}
+
+function ProfileInputField({
+  control,
+  field: { name, label, kind },
+  optional,
+}: InputProps): ReactElement {
+  // A field's kind says which type of value it holds, which types can't follow.
+  const binding = { control, name: name as never, label };
+  if (kind === 'flag') {
+    return <TickField {...binding} toggle />;
+  }
+  return kind === 'date' ? (
+    <MomentField {...binding} mode="date" optional />
+  ) : (
+    <TextField
+      {...binding}
+      kind={kind}
+      placeholder={optional ? 'Optional' : undefined}
+    />
+  );
+}
+
+export function ProfileFormScreen({
+  route,
+}: ScreenProps<'ProfileForm'>): ReactElement {
+  const { stored } = route.params;
+  const section = profileSections[route.params.section];
+  const table = profileTable(route.params.section);
+  const records = useRecords();
+  const id = useRecordId(stored);
+  const form = useCheckedForm({
+    rule: profileRule(section),
+    initial: profileInputOf(section, stored),
+    onSubmit: values => table.save(records, { ...values, id }),
+  });
+  return (
+    <FormScreen
+      title={`${stored ? 'Edit' : 'New'} ${section.noun}`}
+      form={form}
+      deletion={
+        stored && {
+          what: titleOfRow(section, stored),
+          remove: () => table.remove(records, id),
+        }
+      }
+    >
+      {section.fields.map((field, index) => (
+        <ProfileInputField
+          key={field.name}
+          control={form.control}
+          field={field}
+          optional={index > 0}
+        />
+      ))}
+    </FormScreen>
+  );
+}

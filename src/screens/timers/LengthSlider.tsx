@@ -1,0 +1,58 @@
+import Slider from '@react-native-community/slider';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { timerScales, type TimerKind } from '../../domain/timers';
+import { TOUCH_TARGET } from '../../theme/sizes';
+import { useTheme } from '../../theme/ThemeProvider';
+
+interface Props {
+  kind: TimerKind;
+  length: number;
+  onChange(length: number): void;
+}
+
+/** The buttons are for keyboards, and for fingers that want an exact figure. */
+export function LengthSlider({ kind, length, onChange }: Props): ReactElement {
+  const { colours } = useTheme();
+  const { min, max, unit } = timerScales[kind];
+  return (
+    <Row gap="xs">
+      <IconButton
+        label={`Shorten the ${kind} timer`}
+        icon={Minus}
+        disabled={length <= min}
+        onPress={() => onChange(length - 1)}
+      />
+      <Slider
+        aria-label={`Length of the ${kind} timer`}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={length}
+        aria-valuetext={`${length} ${unit}`}
+        minimumValue={min}
+        maximumValue={max}
+        step={1}
+        value={length}
+        onValueChange={onChange}
+        minimumTrackTintColor={colours.stripe}
+        maximumTrackTintColor={colours.controlBorder}
+        thumbTintColor={colours.figure}
+        style={styles.slider}
+      />
+      <IconButton
+        label={`Lengthen the ${kind} timer`}
+        icon={Plus}
+        disabled={length >= max}
+        onPress={() => onChange(length + 1)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { flex: 1, height: TOUCH_TARGET },
+});

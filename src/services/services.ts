@@ -1,0 +1,52 @@
+import { createAccount, type Account } from '../account/account';
+import type { AccountServices } from '../account/context';
+import { bestEffort } from '../domain/failures';
+import type { Notifier } from '../platform/notifierPort';
+import { createReminders, type Reminders } from './reminders';
+import { createTimers, type Timers } from './timers';
+
+/** What lives as long as the app does, whichever screen is showing. */
+export interface Services {
+  account: Account;
+  notifier: Notifier;
+  reminders: Reminders;
+  timers: Timers;
+  launch(): Promise<void>;
+}
+
+export interface Ports extends Omit<AccountServices, 'traces'> {
+  notifier: Notifier;
+  removeExportFiles(): Promise<void>;
+}
+
+export function createServices({
+  notifier,
+  removeExportFiles,
+  ...ports
+}: Ports): Services {
+  const reminders = createReminders(notifier);
+  const timers = createTimers(notifier);
+  const account = createAccount({
+    ...ports,
+    traces: {
+      restore: reminders.follow,
+      clear: async () => {
+        await Promise.all([
+          timers.reset(),
+          reminders.stop(),
+          removeExportFiles(),
+        ]);
+      },
+    },
+  });
+  return {
+    account,
+    notifier,
+    reminders,
+    timers,
+    launch: async () => {
+      // Files that can't be removed now go at the next launch or sign-out.
+      await Promise.all([bestEffort(removeExportFiles), account.launch()]);
+    },
+  };
+}

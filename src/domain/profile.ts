@@ -9,13 +9,13 @@ export interface ProfileField<Name = string> {
   kind: ProfileFieldKind;
 }
 
-export interface ProfileSection<Entity = Record<string, unknown>> {
+export interface ProfileSection<FieldName = string> {
   title: string;
   /** One of its rows, as in "Edit contact". */
   noun: string;
   emptyPrompt: string;
   /** The first is required, and names the row. */
-  fields: ProfileField<keyof Entity & string>[];
+  fields: ProfileField<FieldName>[];
 }
 
 /** A row of any section, as the shared list and form see it. */
@@ -29,7 +29,7 @@ export type ProfileSectionName =
 
 const name = { name: 'name', label: 'Name', kind: 'text' } as const;
 
-const programs: ProfileSection<Program> = {
+const programs: ProfileSection<keyof Program> = {
   title: 'Program',
   noun: 'program',
   emptyPrompt: 'No program yet — add yours',
@@ -41,7 +41,7 @@ const programs: ProfileSection<Program> = {
   ],
 };
 
-const contacts: ProfileSection<Contact> = {
+const contacts: ProfileSection<keyof Contact> = {
   title: 'Contacts',
   noun: 'contact',
   emptyPrompt: 'No contacts yet — add your first',
@@ -53,7 +53,7 @@ const contacts: ProfileSection<Contact> = {
   ],
 };
 
-const medications: ProfileSection<Medication> = {
+const medications: ProfileSection<keyof Medication> = {
   title: 'Medications',
   noun: 'medication',
   emptyPrompt: 'No medications yet — add your first',
@@ -65,7 +65,7 @@ const medications: ProfileSection<Medication> = {
   ],
 };
 
-const surgeries: ProfileSection<Surgery> = {
+const surgeries: ProfileSection<keyof Surgery> = {
   title: 'Surgery',
   noun: 'surgery',
   emptyPrompt: 'No surgery yet — add one, past or planned',

@@ -1,0 +1,111 @@
+import { profileRows, profileTable } from '../../../src/data/profile';
+import { openRecords } from '../../../src/data/records';
+import {
+  blankGuideItem,
+  guideItemInputOf,
+  guideItemRule,
+} from '../../../src/domain/forms/guideItem';
+import { profileInputOf, profileRule } from '../../../src/domain/forms/profile';
+import {
+  profileSections,
+  type ProfileSectionName,
+} from '../../../src/domain/profile';
+import { databaseFiles } from '../../../src/platform/database';
+
+function check(
+  name: ProfileSectionName,
+  typed: Record<string, string | boolean>,
+) {
+  const section = profileSections[name];
+  return profileRule(section).safeParse({
+    ...profileInputOf(section),
+    ...typed,
+  });
+}
+
+const problems = (result: {
+  error?: { issues: { path: unknown[]; message: string }[] };
+}) =>
+  result.error?.issues.map(
+    ({ path, message }) => `${path.join('.')}: ${message}`,
+  );
+
+test.each([
+  ['programs', 'name'],
+  ['contacts', 'name'],
+  ['medications', 'name'],
+  ['surgeries', 'type'],
+] as const)(
+  '%s need only a %s, and hold any number of rows',
+  async (name, first) => {
+    expect(problems(check(name, { [first]: '  ' }))).toEqual([
+      `${first}: Enter the ${first}.`,
+    ]);
+    const records = await openRecords(databaseFiles, 'records');
+    for (const id of ['b', 'C', 'a']) {
+      await profileTable(name).save(records, {
+        ...check(name, { [first]: id }).data,
+        id,
+      });
+    }
+    await profileTable(name).remove(records, 'b');
+    expect((await profileRows(records, name)).map(row => row[first])).toEqual([
+      'a',
+      'C',
+    ]);
+  },
+);
+
+test('doses and phone numbers are text, and come back as typed', async () => {
+  const records = await openRecords(databaseFiles, 'records');
+  const contact = {
+    name: "O'Neil; DROP TABLE contacts",
+    phone: '0780 555-0100 ext. 007',
+  };
+  const medication = { name: 'Vitamin D', dose: '0,50', active: false };
+  await profileTable('contacts').save(records, {
+    ...check('contacts', contact).data,
+    id: '1',
+  });
+  await profileTable('medications').save(records, {
+    ...check('medications', medication).data,
+    id: '1',
+  });
+  expect(await profileRows(records, 'contacts')).toMatchObject([contact]);
+  expect(await profileRows(records, 'medications')).toMatchObject([medication]);
+});
+
+test('a program may start, and a surgery may be, in the future', () => {
+  expect(
+    check('programs', { name: 'Mine', startDate: '2099-01-01' }).data
+      ?.startDate,
+  ).toBe('2099-01-01');
+  expect(
+    check('surgeries', { type: 'Sleeve', date: '2099-01-01' }).data?.date,
+  ).toBe('2099-01-01');
+});
+
+test('names hold 200 characters and notes 5,000', () => {
+  expect(
+    check('surgeries', { type: 'x'.repeat(200), notes: 'x'.repeat(5000) })
+      .success,
+  ).toBe(true);
+  expect(
+    problems(
+      check('surgeries', { type: 'x'.repeat(201), notes: 'x'.repeat(5001) }),
+    ),
+  ).toEqual([
+    'type: Use at most 200 characters.',
+    'notes: Use at most 5000 characters.',
+  ]);
+});
+
+test('a guide item needs a title, a date and a time', () => {
+  const blank = blankGuideItem();
+  const typed = { ...guideItemInputOf(blank), when: { day: '', time: '' } };
+  expect(problems(guideItemRule(blank.at).safeParse(typed))).toEqual([
+    'title: Enter a title.',
+    'when.day: Choose a date.',
+    'when.time: Choose a time.',
+  ]);
+});

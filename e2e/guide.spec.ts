@@ -1,0 +1,196 @@
+import type { Page } from '@playwright/test';
+import {
+  answer,
+  button,
+  choose,
+  field,
+  fill,
+  openFromMore,
+  openTab,
+  resume,
+  save,
+  start,
+  tap,
+  text,
+} from './steps';
+import { expect, test } from './support';
+
+const NOON = new Date('2027-03-01T12:00:00-07:00');
+const reminder = (page: Page) => page.getByRole('switch', { name: 'Reminder' });
+
+/** Opens the app at a known time, and lists the notifications that it shows. */
+async function startAtNoon(page: Page) {
+  await page.clock.install({ time: NOON });
+  await page.addInitScript(() => {
+    const show = ServiceWorkerRegistration.prototype.showNotification;
+    const ask = Notification.requestPermission;
+    const seen = Object.assign(window, { shown: [] as string[], asked: 0 });
+    ServiceWorkerRegistration.prototype.showNotification = function (
+      title,
+      options,
+    ) {
+      seen.shown.push(title);
+      return show.call(this, title, options);
+    };
+    Notification.requestPermission = () => {
+      seen.asked += 1;
+      return ask();
+    };
+  });
+  await start(page);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  return {
+    shown: () => page.evaluate(() => (window as any).shown),
+    asked: () => page.evaluate(() => (window as any).asked),
+  };
+}
+
+async function openNewItem(
+  page: Page,
+  title: string,
+  date: string,
+  time: string,
+) {
+  await openTab(page, 'Guide');
+  await tap(page, 'Add');
+  await fill(page, { Title: title });
+  await page.getByLabel('Date', { exact: true }).fill(date);
+  await page.getByLabel('Time', { exact: true }).fill(time);
+}
+
+test('acceptance 7: a reminder fires once, and not at all for a deleted item', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['notifications']);
+  const alerts = await startAtNoon(page);
+  for (const [title, time] of [
+    ['Dietitian', '14:00'],
+    ['Surgeon', '10:00'],
+  ]) {
+    await openNewItem(page, title, '2027-03-02', time);
+    await reminder(page).click();
+    await choose(page, '1 h');
+    await save(page);
+  }
+  await openTab(page, 'Home');
+  await tap(page, /^Surgeon/);
+  await tap(page, 'Delete');
+  await answer(page, 'Delete');
+  await expect(text(page, 'Dietitian')).toBeVisible();
+
+  await page.clock.fastForward('24:50:00');
+  expect(await alerts.shown()).toEqual([]);
+  await page.clock.fastForward('00:15:00');
+  await expect.poll(alerts.shown).toEqual(['Appointment at 14:00']);
+});
+
+test('acceptance 8: a past item is missed until it is moved or done', async ({
+  page,
+}) => {
+  await startAtNoon(page);
+  await openTab(page, 'Guide');
+  await expect(text(page, /^No appointments or tests yet/)).toBeVisible();
+  await openNewItem(page, 'Blood work', '2027-02-26', '08:30');
+  await choose(page, 'Test');
+  await save(page, { Location: 'Lab', Notes: 'Bring the form' });
+  await expect(text(page, 'Missed')).toBeVisible();
+  await expect(text(page, 'Fri, Feb 26, 2027')).toBeVisible();
+
+  await tap(page, /^Blood work/);
+  await page.getByLabel('Date', { exact: true }).fill('2027-03-02');
+  await save(page);
+  await expect(text(page, 'Upcoming')).toBeVisible();
+
+  await page.clock.setSystemTime(new Date('2027-03-02T09:00:00-07:00'));
+  await resume(page);
+  await expect(text(page, 'Missed')).toBeVisible();
+  await tap(page, /^Blood work/);
+  await page.getByRole('checkbox', { name: 'Done' }).click();
+  await save(page);
+  await expect(text(page, 'Done')).toBeVisible();
+});
+
+test('permission is asked only by the toggle, which a refusal turns off again', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  const alerts = await startAtNoon(page);
+  await openFromMore(page, 'Timers');
+  await tap(page, 'Start the meal timer');
+  await tap(page, 'Back');
+  await openNewItem(page, 'Nurse', '2027-03-01', '12:45');
+  expect(await alerts.asked()).toBe(0);
+
+  await reminder(page).click();
+  await expect(text(page, /^Notifications are turned off/)).toBeVisible();
+  await expect(reminder(page)).not.toBeChecked();
+  await expect(field(page, 'Title')).toHaveValue('Nurse');
+
+  await context.grantPermissions(['notifications']);
+  await reminder(page).click();
+  await expect(text(page, /no reminder will fire/)).toBeVisible();
+  await choose(page, '15 min');
+  await expect(text(page, /no reminder will fire/)).toBeHidden();
+});
+
+test('timers run on the clock, outlive their screen and alert anywhere', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['notifications']);
+  const alerts = await startAtNoon(page);
+  await openFromMore(page, 'Timers');
+  const [meal, chew] = [0, 1].map(index => page.getByRole('timer').nth(index));
+  await tap(page, 'Shorten the chew timer');
+  await expect(chew).toHaveText('00:19');
+  const track = (await page.getByRole('slider').last().boundingBox())!;
+  await page.mouse.click(track.x + track.width - 1, track.y + track.height / 2);
+  await expect(chew).toHaveText('01:00');
+  await tap(page, 'Take a bite');
+  await tap(page, 'Take a bite');
+  await expect(text(page, 'Bite 2')).toBeVisible();
+
+  await tap(page, 'Start the meal timer');
+  await tap(page, 'Back');
+  await page.clock.fastForward('12:00');
+  await tap(page, 'Timers');
+  await expect(meal).toHaveText(/^(18:00|17:\d\d)$/);
+  await expect(text(page, 'Time is up for this bite')).toBeVisible();
+
+  await tap(page, 'Back');
+  await page.clock.fastForward('18:00');
+  await expect(page.getByRole('dialog')).toContainText('Meal timer finished');
+  await expect.poll(alerts.shown).toEqual(['Your timer has finished']);
+  await answer(page, 'OK');
+  await tap(page, 'Timers');
+  await expect(button(page, 'Start the meal timer')).toBeVisible();
+});
+
+test('each Profile section adds, edits and deletes', async ({ page }) => {
+  await start(page);
+  await openFromMore(page, 'Profile');
+  for (const [section, first, other] of [
+    ['Program', 'Name', 'Surgeon'],
+    ['Contacts', 'Name', 'Phone'],
+    ['Medications', 'Name', 'Dose'],
+    ['Surgery', 'Type', 'Hospital'],
+  ]) {
+    await tap(page, section);
+    await expect(text(page, /^No .* yet — add/)).toBeVisible();
+    await tap(page, 'Add');
+    await fill(page, { [other]: '007' });
+    await tap(page, 'Save');
+    await expect(text(page, `Enter the ${first.toLowerCase()}.`)).toBeVisible();
+    await save(page, { [first]: 'First' });
+    await tap(page, /^First/);
+    await save(page, { [first]: 'Second' });
+    await expect(text(page, `${other}: 007`)).toBeVisible();
+    await tap(page, /^Second/);
+    await tap(page, 'Delete');
+    await answer(page, 'Delete');
+    await expect(text(page, /^No .* yet — add/)).toBeVisible();
+    await tap(page, 'Back');
+  }
+});

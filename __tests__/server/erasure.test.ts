@@ -59,8 +59,18 @@ describe("the bytes in SQLite's files", () => {
   });
 
   test('that strayed go with one VACUUM within the hour, across a crash', async () => {
-    await server.call('deleteAccount', undefined, await server.signUp());
+    const deleteSomeone = async () =>
+      server.call('deleteAccount', undefined, await server.signUp());
+    const passMinutes = (minutes: number) =>
+      server.storage.sql(
+        `update server_state set value = value - ${minutes * MINUTE} where name = 'first_deletion_at'`,
+      );
+    await deleteSomeone();
+    await passMinutes(30);
+    // A later deletion must not put the work off.
+    await deleteSomeone();
     await server.process().stop('SIGKILL');
+
     // Without secure_delete, this leaves what a page split can: bytes of no row.
     await server.storage.sql(
       "insert into accounts values ('x', 'stray@example.org', '', '', null)",
@@ -69,11 +79,7 @@ describe("the bytes in SQLite's files", () => {
     await server.restart();
     expect(isOnDisk('stray@example.org')).toBe(true);
 
-    await server.storage.sql(
-      `update server_state set value = value - ${50 * MINUTE} where name = 'first_deletion_at'`,
-    );
-    // A later deletion must not put the work off.
-    await server.call('deleteAccount', undefined, await server.signUp());
+    await passMinutes(20);
     await server.restart();
     expect(isOnDisk('stray@example.org')).toBe(false);
     expect(await rowsOf(server.storage)).not.toContain('first_deletion_at');

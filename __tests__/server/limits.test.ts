@@ -1,4 +1,7 @@
+import { openDatabase } from '../../server/database/open';
 import { MINUTE } from '../../server/durations';
+import { createLimits } from '../../server/limits/limits';
+import { readSettings } from '../../server/settings';
 import {
   NEW_PASSWORD,
   PASSWORD,
@@ -55,12 +58,17 @@ describeEngines('limits', engine => {
     expect(await signIn(email, PASSWORD, client)).toBe('ok');
   });
 
-  test('a right password at the end of a burst of guesses is refused too', async () => {
-    const [{ email }, client] = [await server.signUp(), newClient()];
-    const outcomes = await inParallel(50, index =>
-      signIn(email, index === 49 ? PASSWORD : 'not it', client),
-    );
-    expect(outcomes[49]).toBe('rate_limited');
+  test('a right password is refused when wrong ones filled the limit during its hash', async () => {
+    const [email, client] = [newEmail(), newClient()];
+    const database = await openDatabase(readSettings(server.settings));
+    const { guesses } = await createLimits(database);
+    const verdict = guesses.attempt(email, client, async () => {
+      await repeat(10, () => guess(email, client));
+      return true;
+    });
+    await expect(
+      verdict.finally(() => database.queries.destroy()),
+    ).rejects.toMatchObject({ code: 'rate_limited' });
   });
 
   test('honest sign-ins at once all pass', async () => {

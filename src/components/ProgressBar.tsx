@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius, space } from '../theme/sizes';
+import { themedStyles } from '../theme/ThemeProvider';
+
+interface Props {
+  label: string;
+  /** The bar is full at 1 and above. */
+  share: number;
+}
+
+export function ProgressBar({ label, share }: Props): ReactElement {
+  const styles = useStyles();
+  const percent = Math.min(Math.round(share * 100), 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  track: {
+    height: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colours.border,
+    overflow: 'hidden',
+  },
+  fill: { flex: 1, borderRadius: radius.pill, backgroundColor: colours.stripe },
+}));

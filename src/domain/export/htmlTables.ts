@@ -1,0 +1,62 @@
+import escapeHtml from 'escape-html';
+
+// Every cell of the report passes through here, which keeps users' text as text.
+
+export interface Column<Row> {
+  heading: string;
+  cell(row: Row): string | null;
+  /** A figure is set to the right, and short text is kept on one line. */
+  style?: 'figure' | 'short';
+}
+
+/** Two such blocks of one-line rows fit on a page. */
+const MOST_BLOCK_ROWS = 56;
+
+function element(tag: string, text: string | null, style?: string): string {
+  const opening = style ? `${tag} class="${style}"` : tag;
+  return `<${opening}>${escapeHtml(text ?? '')}</${tag}>`;
+}
+
+export function htmlRows<Row>(columns: Column<Row>[], rows: Row[]): string[] {
+  return rows.map(row => {
+    const cells = columns.map(({ cell, style }) =>
+      element('td', cell(row), style),
+    );
+    return `<tr>${cells.join('')}</tr>`;
+  });
+}
+
+export function htmlTable<Row>(columns: Column<Row>[], rows: string[]): string {
+  if (rows.length === 0) {
+    return '';
+  }
+  const headings = columns.map(({ heading, style }) =>
+    element('th', heading, style),
+  );
+  return `<table><thead><tr>${headings.join('')}</tr></thead><tbody>${rows.join('')}</tbody></table>`;
+}
+
+/**
+ * A long, narrow table as blocks of two columns that no page break divides.
+ * Each has its own headings, since iOS doesn't repeat those of a divided table.
+ */
+export function htmlBlocks<Row>(
+  columns: Column<Row>[],
+  rows: string[],
+): string {
+  const length = Math.ceil(rows.length / MOST_BLOCK_ROWS);
+  return Array.from({ length }, (_, index) => {
+    const start = index * MOST_BLOCK_ROWS;
+    const block = rows.slice(start, start + MOST_BLOCK_ROWS);
+    const half = Math.ceil(block.length / 2);
+    const sides = [block.slice(0, half), block.slice(half)].map(
+      side => `<div>${htmlTable(columns, side)}</div>`,
+    );
+    return `<div class="block">${sides.join('')}</div>`;
+  }).join('');
+}
+
+/** A section with nothing in it is left out, title and all. */
+export function htmlSection(title: string, content: string): string {
+  return content && `<section>${element('h2', title)}${content}</section>`;
+}

@@ -1,0 +1,29 @@
+import { useEffect, useRef, useState } from 'react';
+import type { ExportRequest } from '../../domain/export/request';
+import {
+  exportRecords,
+  type RecordsLender,
+} from '../../services/exportRecords';
+
+interface Export {
+  run(lend: RecordsLender, request: ExportRequest): Promise<void>;
+  /** Null while no export is under way. */
+  percent: number | null;
+}
+
+/** An export that stops when its screen is left. */
+export function useExport(): Export {
+  const [percent, setPercent] = useState<number | null>(null);
+  const running = useRef<AbortController>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  const run: Export['run'] = async (lend, request) => {
+    running.current = new AbortController();
+    setPercent(0);
+    await exportRecords(lend, request, {
+      signal: running.current.signal,
+      onProgress: share => setPercent(Math.min(Math.floor(share * 100), 100)),
+    }).finally(() => setPercent(null));
+  };
+  return { run, percent };
+}

@@ -1,1 +1,77 @@
-export { NotYetScreen as ResourcesScreen } from '../NotYetScreen';
+import { useNavigation } from '@react-navigation/native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Search from 'lucide-react-native/icons/search';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useState, type ReactElement } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import type { Glyph } from '../../components/Icon';
+import { SectionTitle } from '../../components/Layout';
+import { MenuRow } from '../../components/MenuRow';
+import { Screen } from '../../components/Screen';
+import { SearchBox } from '../../components/SearchBox';
+import {
+  articlesIn,
+  categories,
+  searchArticles,
+  type Category,
+} from '../../content/articles';
+import { ArticleCards } from './ArticleCards';
+
+const icons: Record<Category, Glyph> = {
+  'Considering surgery': CircleQuestionMark,
+  Preparing: ClipboardList,
+  'Eating and drinking after surgery': Utensils,
+  'Staying well and warning signs': HeartPulse,
+  Tracking: ChartLine,
+};
+
+function Topics(): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <>
+      {categories.map(category => (
+        <MenuRow
+          key={category}
+          icon={icons[category]}
+          label={category}
+          detail={`${articlesIn(category).length} articles`}
+          onPress={() => navigate('Category', { category })}
+        />
+      ))}
+      <SectionTitle>Find a program</SectionTitle>
+      <MenuRow
+        icon={MapPin}
+        label="Program map"
+        detail="Alberta and Saskatchewan"
+        onPress={() => navigate('ProgramMap')}
+      />
+    </>
+  );
+}
+
+function Matches({ search }: { search: string }): ReactElement {
+  const found = searchArticles(search);
+  return found.length > 0 ? (
+    <ArticleCards articles={found} />
+  ) : (
+    <EmptyState
+      icon={Search}
+      title="No article has that in its title"
+      detail="Try another word, or clear the search to browse by topic."
+    />
+  );
+}
+
+export function ResourcesScreen(): ReactElement {
+  const [search, setSearch] = useState('');
+  return (
+    <Screen title="Resources">
+      <SearchBox label="Search articles" value={search} onChange={setSearch} />
+      {search.trim() === '' ? <Topics /> : <Matches search={search} />}
+    </Screen>
+  );
+}

@@ -12,3 +12,5 @@ export const TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.6;
 /** Bars have no room to grow, so their words stop at this multiple. */
 export const BAR_TEXT_LIMIT = 1.2;
+/** The widest that a bottom sheet grows, on a tablet or in a browser. */
+export const SHEET_WIDTH = 520;

@@ -15,7 +15,8 @@ import {
 } from './steps';
 import { expect, test } from './support';
 
-const NOON = new Date('2027-03-01T12:00:00-07:00');
+// In summer, when old and new time zone tables agree on Edmonton's offset.
+const NOON = new Date('2027-06-01T12:00:00-06:00');
 const reminder = (page: Page) => page.getByRole('switch', { name: 'Reminder' });
 
 /** Opens the app at a known time, and lists the notifications that it shows. */
@@ -68,7 +69,7 @@ test('acceptance 7: a reminder fires once, and not at all for a deleted item', a
     ['Dietitian', '14:00'],
     ['Surgeon', '10:00'],
   ]) {
-    await openNewItem(page, title, '2027-03-02', time);
+    await openNewItem(page, title, '2027-06-02', time);
     await reminder(page).click();
     await choose(page, '1 h');
     await save(page);
@@ -91,18 +92,18 @@ test('acceptance 8: a past item is missed until it is moved or done', async ({
   await startAtNoon(page);
   await openTab(page, 'Guide');
   await expect(text(page, /^No appointments or tests yet/)).toBeVisible();
-  await openNewItem(page, 'Blood work', '2027-02-26', '08:30');
+  await openNewItem(page, 'Blood work', '2027-05-28', '08:30');
   await choose(page, 'Test');
   await save(page, { Location: 'Lab', Notes: 'Bring the form' });
   await expect(text(page, 'Missed')).toBeVisible();
-  await expect(text(page, 'Fri, Feb 26, 2027')).toBeVisible();
+  await expect(text(page, 'Fri, May 28, 2027')).toBeVisible();
 
   await tap(page, /^Blood work/);
-  await page.getByLabel('Date', { exact: true }).fill('2027-03-02');
+  await page.getByLabel('Date', { exact: true }).fill('2027-06-02');
   await save(page);
   await expect(text(page, 'Upcoming')).toBeVisible();
 
-  await page.clock.setSystemTime(new Date('2027-03-02T09:00:00-07:00'));
+  await page.clock.setSystemTime(new Date('2027-06-02T09:00:00-06:00'));
   await resume(page);
   await expect(text(page, 'Missed')).toBeVisible();
   await tap(page, /^Blood work/);
@@ -120,7 +121,7 @@ test('permission is asked only by the toggle, which a refusal turns off again', 
   await openFromMore(page, 'Timers');
   await tap(page, 'Start the meal timer');
   await tap(page, 'Back');
-  await openNewItem(page, 'Nurse', '2027-03-01', '12:45');
+  await openNewItem(page, 'Nurse', '2027-06-01', '12:45');
   expect(await alerts.asked()).toBe(0);
 
   await reminder(page).click();

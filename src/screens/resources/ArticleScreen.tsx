@@ -9,9 +9,11 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { articles } from '../../content/articles';
 import type { ScreenProps } from '../../navigation/routes';
+import { useTheme } from '../../theme/ThemeProvider';
 import { ArticleSource } from './ArticleSource';
 
 export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactElement {
+  const { largeText } = useTheme();
   const article = articles.find(({ id }) => id === route.params.id);
   if (!article) {
     return (
@@ -26,7 +28,11 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>): ReactElement {
   }
   return (
     <Screen title="Article">
-      <Text role="heading" aria-level={2} variant="figure">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={largeText ? 'title' : 'figure'}
+      >
         {article.title}
       </Text>
       {article.appNotice !== undefined && (

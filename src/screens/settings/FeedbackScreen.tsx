@@ -23,16 +23,13 @@ export function FeedbackScreen(): ReactElement {
   });
   return (
     <FormScreen title="Feedback" form={form} submitLabel="Continue">
-      <Text tone="muted">
-        What would make this app more useful to you? Continue opens your mail or
-        sharing app with only what you write here. None of your records go with
-        it.
-      </Text>
+      <Text>What would make this app more useful to you?</Text>
       <TextField
         control={form.control}
         name="idea"
         label="Your idea"
         kind="note"
+        hint="Continue opens your mail or sharing app with this text alone. No records are attached."
       />
       {handedOver && (
         <Notice

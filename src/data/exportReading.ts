@@ -122,15 +122,16 @@ export async function readPages<Kind extends RecordKind>(
   } while (last);
 }
 
+/** Not min(): old SQLite gives null for it when the bounds are bound as text. */
 async function firstIntakeAt(
   records: Records,
   bounds: Bounds,
 ): Promise<number | null> {
-  const [{ at }] = await records.select<{ at: number | null }>(
-    'SELECT min(at) AS at FROM intakeEntries WHERE at BETWEEN ? AND ?',
+  const [first] = await records.select<{ at: number }>(
+    'SELECT at FROM intakeEntries WHERE at BETWEEN ? AND ? ORDER BY at LIMIT 1',
     bounds,
   );
-  return at;
+  return first?.at ?? null;
 }
 
 /** Each page starts on a day that has an entry, so empty years cost nothing. */

@@ -1,0 +1,224 @@
+import { expect, type Page } from '@playwright/test';
+import Database from 'better-sqlite3';
+import { seedDatabase } from '../support/seedDatabase';
+import {
+  acceptDisclaimer,
+  answer,
+  button,
+  choose,
+  createAccount,
+  fill,
+  heading,
+  newEmail,
+  openFromMore,
+  openTab,
+  PASSWORD,
+  resume,
+  save,
+  signOut,
+  tap,
+} from '.';
+
+/** Typed into every kind of record, so that a test can look for it elsewhere. */
+export const PRIVATE = {
+  word: 'Quillberry',
+  weight: '123.4',
+  barcode: '4006381333931',
+};
+
+/** Called on each screen. Its name is the route's, then any state after a dash. */
+type Visit = (name: string) => Promise<void>;
+
+async function joining(page: Page, see: Visit, email: string) {
+  await see('Welcome');
+  await tap(page, 'Forgot password?');
+  await tap(page, 'Send reset link');
+  await see('ResetPassword');
+  await tap(page, 'Back');
+  await tap(page, 'Create account');
+  await fill(page, { Email: email, Password: PASSWORD });
+  await see('Welcome-signUp');
+  await tap(page, 'Create account');
+  await button(page, 'Continue').waitFor();
+  await see('Disclaimer');
+  await acceptDisclaimer(page);
+  await choose(page, 'Imperial (lb, ft)');
+  await fill(page, {
+    'Height, feet': '5',
+    'Height, inches': '7',
+    Water: '1800',
+    Protein: '60',
+  });
+  await see('Onboarding');
+  await save(page);
+}
+
+async function tracking(page: Page, see: Visit) {
+  await see('Home-empty');
+  await tap(page, 'Log water');
+  await see('IntakeForm-water');
+  await tap(page, '250 ml');
+  await openTab(page, 'Metrics');
+  await see('Metrics-empty');
+  await tap(page, 'Add');
+  await fill(page, { Weight: '1,200', Note: PRIVATE.word });
+  await tap(page, 'Save');
+  await see('MeasurementForm');
+  await save(page, { Weight: PRIVATE.weight });
+  await page.getByRole('img', { name: /^Graph/ }).waitFor();
+  await see('Metrics-body');
+
+  await choose(page, 'Intake');
+  await tap(page, 'Add');
+  await tap(page, 'Scan');
+  await button(page, 'Open Settings').waitFor();
+  await see('Scanner');
+  await fill(page, { Barcode: PRIVATE.barcode });
+  await tap(page, 'Look up');
+  await fill(page, {
+    Name: `${PRIVATE.word} yogurt`,
+    Calories: '140',
+    Protein: '17',
+  });
+  await see('SavedFoodForm');
+  await save(page);
+  await see('IntakeForm-food');
+  await save(page);
+  await see('Metrics-intake');
+  for (const [name, route] of [
+    ['Trends', 'IntakeTrends'],
+    ['Saved foods', 'SavedFoods'],
+  ]) {
+    await tap(page, name);
+    await see(route);
+    await tap(page, 'Back');
+  }
+}
+
+async function planning(page: Page, see: Visit) {
+  await openTab(page, 'Guide');
+  await tap(page, 'Add');
+  await fill(page, {
+    Title: `${PRIVATE.word} check-up`,
+    Location: 'Second floor',
+  });
+  await page.getByRole('switch').click();
+  await see('GuideItemForm');
+  await save(page);
+  await see('Guide');
+  await openTab(page, 'Home');
+  await see('Home');
+
+  await openFromMore(page, 'Timers');
+  await tap(page, 'Take a bite');
+  await see('Timers');
+  await tap(page, 'Back');
+  await see('More');
+  await tap(page, 'Profile');
+  await see('Profile');
+  await tap(page, 'Medications');
+  await tap(page, 'Add');
+  await fill(page, { Name: PRIVATE.word, Dose: '1 tablet' });
+  await see('ProfileForm');
+  await save(page);
+  await see('ProfileList');
+  await tap(page, 'Back');
+  await tap(page, 'Back');
+  await tap(page, 'Export');
+  await Promise.all([page.waitForEvent('download'), tap(page, 'Export CSV')]);
+  await see('Export');
+  await tap(page, 'Back');
+}
+
+async function reading(page: Page, see: Visit) {
+  await openTab(page, 'Resources');
+  await see('Resources');
+  await tap(page, /^Staying well/);
+  await see('Category');
+  await tap(page, /warning signs/i);
+  await see('Article');
+  await tap(page, 'Back');
+  await tap(page, 'Back');
+  await tap(page, /^Program map/);
+  await see('ProgramMap');
+  await tap(page, /^Edmonton/);
+  await see('ProgramMap-sheet');
+  await answer(page, 'Close');
+  await tap(page, 'Back');
+}
+
+async function settings(page: Page, see: Visit) {
+  await openFromMore(page, 'Settings');
+  await see('Settings');
+  for (const [name, route] of [
+    ['Daily goals', 'Goals'],
+    [/^Change email/, 'ChangeEmail'],
+    ['Change password', 'ChangePassword'],
+    ['Delete account', 'DeleteAccount'],
+    ['Send feedback', 'Feedback'],
+    ['Privacy policy', 'Privacy'],
+  ] as const) {
+    await tap(page, name);
+    await see(route);
+    await tap(page, 'Back');
+  }
+  await tap(page, 'Sign out');
+  await see('Settings-signOut');
+  await answer(page, 'Cancel');
+  await tap(page, 'Back');
+}
+
+async function leaving(page: Page, see: Visit, email: string) {
+  const { token } = await (
+    await page.request.post('/auth/login', {
+      data: { email, password: PASSWORD },
+    })
+  ).json();
+  await page.request.delete('/me', {
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  await resume(page);
+  await button(page, 'Sign in').waitFor();
+  await see('Welcome-accountGone');
+  await createAccount(page, email);
+  await acceptDisclaimer(page);
+  await button(page, 'Keep the records').waitFor();
+  await see('KeepRecords');
+  await tap(page, 'Keep the records');
+  await signOut(page);
+  await tap(page, 'Records on this phone');
+  await see('LeftRecords');
+  await tap(page, /^Erase records of/);
+  await see('EraseRecords');
+
+  const fromLaterRelease = new Database(':memory:');
+  fromLaterRelease.pragma('user_version = 999');
+  await seedDatabase(
+    page,
+    new URL(page.url()).origin,
+    'device',
+    fromLaterRelease.serialize(),
+  );
+  await page.goto('/');
+  await button(page, 'Retry').waitFor();
+  await see('Blocked');
+}
+
+/** Uses the whole app as one person, from Welcome to a deleted account. */
+export async function walkEveryScreen(page: Page, visit: Visit) {
+  const see: Visit = async name => {
+    await expect(
+      page.getByRole('progressbar', { name: 'Loading' }),
+    ).toHaveCount(0);
+    await visit(name);
+  };
+  const email = newEmail();
+  await page.goto('/');
+  await expect(heading(page, 'Bariatric Tracker')).toBeVisible();
+  await joining(page, see, email);
+  await tracking(page, see);
+  await planning(page, see);
+  await reading(page, see);
+  await settings(page, see);
+  await leaving(page, see, email);
+}

@@ -213,6 +213,7 @@ export async function walkEveryScreen(page: Page, visit: Visit) {
     await visit(name);
   };
   const email = newEmail();
+  await page.context().grantPermissions(['notifications']);
   await page.goto('/');
   await expect(heading(page, 'Bariatric Tracker')).toBeVisible();
   await joining(page, see, email);

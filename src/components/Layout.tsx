@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { space } from '../theme/sizes';
-import { themedStyles } from '../theme/ThemeProvider';
+import { themedStyles, useTheme } from '../theme/ThemeProvider';
 import { Text } from './Text';
 
 interface Props {
@@ -46,14 +46,20 @@ export function Row({
   );
 }
 
-/** Equal columns, which stack when text is large. */
-export function Columns({ children, gap = 'gap' }: Props): ReactElement {
+/** Equal columns. They stack when text is large, unless their words are `short`. */
+export function Columns({
+  children,
+  gap = 'gap',
+  short,
+}: Props & { short?: boolean }): ReactElement {
   const styles = useStyles();
+  const sideBySide = !useTheme().largeText || short;
   return (
-    <View style={[styles.columns, { gap: space[gap] }]}>
+    <View style={[sideBySide && styles.columns, { gap: space[gap] }]}>
       {Children.map(
         children,
-        child => child && <View style={styles.column}>{child}</View>,
+        child =>
+          child && <View style={sideBySide && styles.grow}>{child}</View>,
       )}
     </View>
   );
@@ -76,7 +82,7 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colours, largeText }) => ({
+const useStyles = themedStyles(({ colours }) => ({
   grow: { flex: 1 },
   centred: { alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
@@ -85,8 +91,7 @@ const useStyles = themedStyles(({ colours, largeText }) => ({
     flexWrap: 'wrap',
     rowGap: space.xs,
   },
-  columns: { flexDirection: largeText ? 'column' : 'row' },
-  column: largeText ? {} : { flex: 1 },
+  columns: { flexDirection: 'row' },
   divider: { height: 1, backgroundColor: colours.border },
   sectionTitle: { gap: space.sm, marginTop: space.sm },
 }));

@@ -44,6 +44,8 @@ export function Screen({
       {title !== undefined && <Header title={title} action={headerAction} />}
       {scroll ? (
         <ScrollView
+          // A keyboard can then scroll a screen that has only text.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={screenContent.padded}
         >
@@ -52,7 +54,16 @@ export function Screen({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <ScrollView
+          style={styles.footer}
+          contentContainerStyle={styles.footerContent}
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+        >
+          {footer}
+        </ScrollView>
+      ) : null}
       {!isAboveTabs && <View style={{ height: insets.bottom }} />}
     </KeyboardAvoidingView>
   );
@@ -65,7 +76,15 @@ export const screenContent = StyleSheet.create({
 const useStyles = themedStyles(({ colours }) => ({
   screen: { flex: 1, backgroundColor: colours.background },
   fill: { flex: 1 },
+  // It scrolls only when a long failure in large text would hide the form.
   footer: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '60%',
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+  },
+  footerContent: {
     gap: space.sm,
     paddingHorizontal: space.gutter,
     paddingVertical: space.gap,

@@ -39,7 +39,7 @@ export function OnboardingScreen(): ReactElement {
       footer={
         <>
           <Notice kind="error" message={form.submit.failure ?? skip.failure} />
-          <Columns>
+          <Columns short>
             <Button label="Skip" variant="secondary" onPress={skip.run} />
             <Button
               label="Save"

@@ -9,10 +9,14 @@ export const handOverHints = {
 const releases: (() => void)[] = [];
 let removals = 0;
 
+function releaseAll(): void {
+  releases.splice(0).forEach(release => release());
+}
+
 /** Also stops every export under way. Saved downloads are out of its reach. */
 export async function removeExportFiles(): Promise<void> {
   removals += 1;
-  releases.splice(0).forEach(release => release());
+  releaseAll();
 }
 
 function download(fileName: string, parts: string[]): void {
@@ -66,6 +70,7 @@ export function startExportDraft(): ExportDraft {
     },
     handOver: async () => {
       requireCurrent();
+      releaseAll();
       files.forEach((parts, fileName) => download(fileName, parts));
       await Promise.all(reports.map(print));
     },

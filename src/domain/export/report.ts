@@ -38,7 +38,11 @@ export function reportName(now: number): string {
   return `health-report-${dayOf(now)}`;
 }
 
-function page(range: DayRange | null, now: number, sections: string[]): string {
+function page(
+  range: DayRange | null,
+  now: number,
+  sections: (string | undefined)[],
+): string {
   const period = range
     ? `${formatDay(range.from, 'long')} to ${formatDay(range.to, 'long')}`
     : 'All data';
@@ -73,7 +77,7 @@ export function startReport(
   const noteRows: string[] = [];
   const totalsRows: string[] = [];
   const guideRows: string[] = [];
-  const undatedSections: string[] = [];
+  const undated: Partial<Record<UndatedKind, string>> = {};
   const days: DailyTotals[] = [];
 
   return {
@@ -90,7 +94,7 @@ export function startReport(
     addUndated: (kind, all) => {
       const { title, columns } = undatedTables[kind];
       const table = htmlTable(columns, htmlRows(columns, all));
-      undatedSections.push(htmlSection(title, table));
+      undated[kind] = htmlSection(title, table);
     },
     toHtml: graphed =>
       page(range, now, [
@@ -99,7 +103,10 @@ export function startReport(
           weightSummary(graphed, units) + weightGraph(graphed, units),
         ),
         htmlSection('Intake summary', intakeSummary(days, settings)),
-        ...undatedSections,
+        undated.programs,
+        undated.surgeries,
+        undated.medications,
+        undated.contacts,
         htmlSection('Appointments and tests', htmlTable(guide, guideRows)),
         htmlSection('Weights', htmlBlocks(weights, weightRows)),
         htmlSection('Notes on weights', htmlTable(weightNoteColumns, noteRows)),
@@ -107,6 +114,7 @@ export function startReport(
           `Daily intake (${NO_VALUE} means not logged)`,
           htmlBlocks(dailyTotalsColumns, totalsRows),
         ),
+        undated.savedFoods,
       ]),
   };
 }

@@ -1,0 +1,196 @@
+import fc from 'fast-check';
+import { instantOf } from '../../../src/domain/days';
+import { csvHeader, csvLines } from '../../../src/domain/export/csv';
+import { oneOfEach, parseCsv, water } from '../../support/exportSamples';
+import { exportedRows, lastSheet, recordsWith } from './support';
+
+const DAY = '2025-03-05';
+const AT = instantOf(DAY, '12:30') + 15_123;
+
+test.each([
+  ['plain', ''],
+  ['Purée 🍲', ''],
+  ['Soup, "thin"\nwith a line break', ''],
+  [' spaces;\r\nand 1-2=3', ''],
+  ['=1+1', "'"],
+  ['+1 780 555 0100', "'"],
+  ['-2', "'"],
+  ['@SUM(A1)', "'"],
+  ['\t=1', "'"],
+  ['\r=1', "'"],
+  ['=HYPERLINK("x")\nsecond line', "'"],
+])('every field of every record reads back with %j', async (text, guard) => {
+  const files = await exportedRows(await recordsWith(oneOfEach(text, DAY, AT)));
+  const says = (field: string) => `${guard}${text} (${field})`;
+  const at = expect.stringMatching(
+    /^2025-03-05T12:30:15\.123(Z|[+-]\d\d:\d\d)$/,
+  );
+  const nutrition = {
+    calories_kcal: '92.5',
+    protein_g: '7.25',
+    carbs_g: '0.30000000000000004',
+  };
+  expect(files).toEqual({
+    'measurements.csv': [
+      {
+        id: 'm',
+        date: DAY,
+        weight_kg: '100.017117585',
+        height_cm: '170.18',
+        bmi: '34.5',
+        note: says('note'),
+      },
+    ],
+    'intake.csv': [
+      {
+        id: 'i',
+        at,
+        type: 'food',
+        name: says('eaten'),
+        amount_ml: '',
+        servings: '0.25',
+        saved_food_id: 'f',
+        ...nutrition,
+      },
+    ],
+    'guide.csv': [
+      {
+        id: 'g',
+        at,
+        title: says('title'),
+        kind: 'test',
+        status: 'missed',
+        location: says('location'),
+        notes: says('guide notes'),
+        reminder_on: 'true',
+        lead_minutes: '60',
+      },
+    ],
+    'saved-foods.csv': [
+      {
+        id: 'f',
+        barcode: '0012345678905',
+        name: says('food'),
+        serving_label: says('serving'),
+        ...nutrition,
+      },
+    ],
+    'programs.csv': [
+      {
+        id: 'p',
+        name: says('program'),
+        role: says('program role'),
+        start_date: '2001-02-03',
+        surgeon: says('surgeon'),
+      },
+    ],
+    'contacts.csv': [
+      {
+        id: 'c',
+        name: says('contact'),
+        role: says('contact role'),
+        phone: says('phone'),
+        email: says('email'),
+      },
+    ],
+    'medications.csv': [
+      {
+        id: 'd',
+        name: says('medication'),
+        dose: says('dose'),
+        schedule: says('schedule'),
+        active: 'false',
+      },
+    ],
+    'surgeries.csv': [
+      {
+        id: 's',
+        type: says('surgery'),
+        date: '2002-03-04',
+        hospital: says('hospital'),
+        notes: says('surgery notes'),
+      },
+    ],
+    'settings.csv': [expect.anything()],
+  });
+  expect(Date.parse(files['intake.csv'][0].at)).toBe(AT);
+});
+
+test('settings read back, and the units chosen change no figure', async () => {
+  const records = await recordsWith(oneOfEach('a', DAY, AT));
+  await records.saveSettings({
+    units: 'imperial',
+    waterGoalMl: 1800,
+    calorieGoal: 900,
+    proteinGoalG: 60,
+    heightCm: 171,
+    disclaimerAcceptedAt: AT,
+  });
+  const files = await exportedRows(records);
+  expect(files['measurements.csv'][0].weight_kg).toBe('100.017117585');
+  expect(files['settings.csv']).toEqual([
+    {
+      water_goal_ml: '1800',
+      calorie_goal_kcal: '900',
+      protein_goal_g: '60',
+      carb_goal_g: '',
+      height_cm: '171',
+      units: 'imperial',
+      theme: 'system',
+      accent: 'blue',
+      home_order: 'intake quickLog body guide',
+      disclaimer_accepted_at: files['intake.csv'][0].at,
+    },
+  ]);
+});
+
+test("a guide item's status follows the clock and the done flag", async () => {
+  const [item] = oneOfEach('a', DAY, AT).guideItems;
+  const guideItems = [
+    item,
+    { ...item, id: 'h', done: true },
+    { ...item, id: 'i', at: Date.now() + 3_600_000 },
+  ];
+  const files = await exportedRows(await recordsWith({ guideItems }));
+  expect(files['guide.csv'].map(row => row.status)).toEqual([
+    'missed',
+    'done',
+    'upcoming',
+  ]);
+});
+
+test('every file has a byte-order mark and headers, even with no rows', async () => {
+  const files = await exportedRows(
+    await recordsWith({ intakeEntries: [water(AT)] }),
+  );
+  expect(files['intake.csv']).toMatchObject([{ amount_ml: '250' }]);
+  expect(
+    Object.values(lastSheet()).map(bytes => bytes.toString('hex', 0, 3)),
+  ).toEqual(Array(9).fill('efbbbf'));
+  expect(lastSheet()['measurements.csv'].toString()).toBe(
+    '\uFEFFdate,weight_kg,height_cm,bmi,note,id\r\n',
+  );
+});
+
+test('any text stays one cell, changed only by the guard on formulas', () => {
+  const file = {
+    name: 'any.csv',
+    columns: { text: (row: string) => row, after: () => 1 },
+  };
+  const unit = fc.oneof(
+    fc.constantFrom(...'=+-@\t\r\n",\' ;\uFEFF\u2028'),
+    fc.string({ unit: 'grapheme', maxLength: 2 }),
+  );
+  fc.assert(
+    fc.property(fc.array(fc.string({ unit })), texts => {
+      const csv = csvHeader(file) + csvLines(file, texts, 0);
+      expect(parseCsv(Buffer.from(csv))).toEqual(
+        texts.map(text => ({
+          text: [...'=+-@\t\r'].includes(text[0]) ? `'${text}` : text,
+          after: '1',
+        })),
+      );
+    }),
+    { seed: 10, numRuns: 300 },
+  );
+});

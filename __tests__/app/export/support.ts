@@ -1,0 +1,64 @@
+import { guideItems } from '../../../src/data/guide';
+import { intakeEntries } from '../../../src/data/intake';
+import { measurements } from '../../../src/data/measurements';
+import * as profile from '../../../src/data/profile';
+import { openRecords, type Records } from '../../../src/data/records';
+import { savedFoods } from '../../../src/data/savedFoods';
+import type { Table } from '../../../src/data/table';
+import type { DayRange } from '../../../src/domain/days';
+import type { RecordKind } from '../../../src/domain/export/kinds';
+import type { ExportFormat } from '../../../src/domain/export/request';
+import { databaseFiles } from '../../../src/platform/database';
+import {
+  exportRecords,
+  type ExportWatcher,
+} from '../../../src/services/exportRecords';
+import { parseCsv, type Samples } from '../../support/exportSamples';
+import { share } from '../support/share';
+
+const tables = {
+  measurements,
+  intakeEntries,
+  guideItems,
+  savedFoods,
+  ...profile,
+};
+
+export async function store(records: Records, samples: Partial<Samples>) {
+  for (const [kind, rows] of Object.entries(samples)) {
+    for (const row of rows) {
+      await (tables[kind as RecordKind] as Table<unknown>).save(records, row);
+    }
+  }
+}
+
+export async function recordsWith(samples: Partial<Samples>) {
+  const records = await openRecords(databaseFiles, 'records');
+  await store(records, samples);
+  return records;
+}
+
+export const runExport = (
+  records: Records,
+  format: ExportFormat,
+  range: DayRange | null = null,
+  watcher?: ExportWatcher,
+) => exportRecords(read => read(records), { format, range }, watcher);
+
+export const lastSheet = () => share.sheets().at(-1)!;
+
+/** The rows of each shared file, by its name. */
+export const sharedRows = () =>
+  Object.fromEntries(
+    Object.entries(lastSheet()).map(([name, bytes]) => [name, parseCsv(bytes)]),
+  );
+
+export async function exportedRows(records: Records, range?: DayRange) {
+  await runExport(records, 'csv', range);
+  return sharedRows();
+}
+
+export async function exportedHtml(records: Records, range?: DayRange) {
+  await runExport(records, 'pdf', range);
+  return Object.values(lastSheet())[0].toString();
+}

@@ -1,0 +1,116 @@
+import { parse } from 'csv-parse/sync';
+import type { RecordKind, RecordOf } from '../../src/domain/export/kinds';
+
+export type Samples = { [Kind in RecordKind]: RecordOf[Kind][] };
+
+/** An independent reading of a CSV file. It insists on RFC 4180's line ends. */
+export const parseCsv = (bytes: Buffer): Record<string, string>[] =>
+  parse(bytes, { bom: true, columns: true, record_delimiter: '\r\n' });
+
+export const weight = (date: string, weightKg = 100, note?: string) => ({
+  id: `weight-${date}`,
+  date,
+  weightKg,
+  heightCm: 170,
+  note: note ?? null,
+});
+
+export const water = (at: number, amountMl = 250) => ({
+  id: `water-${at}`,
+  at,
+  type: 'water' as const,
+  name: 'Water',
+  amountMl,
+  servings: null,
+  calories: 0,
+  proteinG: 0,
+  carbsG: 0,
+  savedFoodId: null,
+});
+
+/** One record of each kind, with `text` in every field that takes any. */
+export function oneOfEach(text: string, date: string, at: number): Samples {
+  const says = (field: string) => `${text} (${field})`;
+  const nutrition = { calories: 92.5, proteinG: 7.25, carbsG: 0.1 + 0.2 };
+  return {
+    measurements: [
+      {
+        id: 'm',
+        date,
+        weightKg: 100.017117585,
+        heightCm: 170.18,
+        note: says('note'),
+      },
+    ],
+    intakeEntries: [
+      {
+        id: 'i',
+        at,
+        type: 'food',
+        name: says('eaten'),
+        amountMl: null,
+        servings: 0.25,
+        savedFoodId: 'f',
+        ...nutrition,
+      },
+    ],
+    guideItems: [
+      {
+        id: 'g',
+        at,
+        title: says('title'),
+        kind: 'test',
+        location: says('location'),
+        notes: says('guide notes'),
+        reminderOn: true,
+        leadMinutes: 60,
+        done: false,
+      },
+    ],
+    savedFoods: [
+      {
+        id: 'f',
+        barcode: '0012345678905',
+        name: says('food'),
+        servingLabel: says('serving'),
+        ...nutrition,
+      },
+    ],
+    programs: [
+      {
+        id: 'p',
+        name: says('program'),
+        role: says('program role'),
+        startDate: '2001-02-03',
+        surgeon: says('surgeon'),
+      },
+    ],
+    contacts: [
+      {
+        id: 'c',
+        name: says('contact'),
+        role: says('contact role'),
+        phone: says('phone'),
+        email: says('email'),
+      },
+    ],
+    medications: [
+      {
+        id: 'd',
+        name: says('medication'),
+        dose: says('dose'),
+        schedule: says('schedule'),
+        active: false,
+      },
+    ],
+    surgeries: [
+      {
+        id: 's',
+        type: says('surgery'),
+        date: '2002-03-04',
+        hospital: says('hospital'),
+        notes: says('surgery notes'),
+      },
+    ],
+  };
+}

@@ -1,0 +1,228 @@
+import { readFile } from 'node:fs/promises';
+import type { Download, Page } from '@playwright/test';
+import { extractText } from 'unpdf';
+import {
+  oneOfEach,
+  parseCsv,
+  water,
+  weight,
+} from '../__tests__/support/exportSamples';
+import { eachDayOf } from '../src/domain/days';
+import { DISCLAIMER } from '../src/domain/disclaimer';
+import {
+  answer,
+  askToDeleteAccount,
+  button,
+  choose,
+  fill,
+  heading,
+  logWeight,
+  openFromMore,
+  resume,
+  signIn,
+  start,
+  tap,
+  text,
+} from './steps';
+import { expect, test } from './support';
+import { seedRecords } from './support/seedRecords';
+
+const CSV_FILES = 9;
+const AWKWARD = 'Purée, "thin"\nand cold';
+
+async function chooseRange(page: Page, from: string, to: string) {
+  await choose(page, 'Date range');
+  await page.getByLabel('From', { exact: true }).fill(from);
+  await page.getByLabel('To', { exact: true }).fill(to);
+}
+
+function watchDownloads(page: Page) {
+  const downloads: Download[] = [];
+  page.on('download', download => downloads.push(download));
+  return downloads;
+}
+
+/** The rows of each downloaded file, by its name. */
+async function exportCsv(page: Page) {
+  const downloads = watchDownloads(page);
+  await tap(page, 'Export CSV');
+  await expect.poll(() => downloads.length).toBe(CSV_FILES);
+  const files: Record<string, Record<string, string>[]> = {};
+  for (const download of downloads) {
+    files[download.suggestedFilename()] = parseCsv(
+      await readFile(await download.path()),
+    );
+  }
+  return files;
+}
+
+/** Takes what the app sends to the print dialog, and prints that to pages of text. */
+async function exportPdf(page: Page) {
+  await page.evaluate(() => {
+    const watch = ({ target }: Event) => {
+      if (target instanceof HTMLIFrameElement) {
+        target.contentWindow!.print = () =>
+          target.toggleAttribute('data-printed');
+      }
+    };
+    document.addEventListener('load', watch, { capture: true });
+  });
+  await choose(page, 'PDF');
+  await tap(page, 'Export PDF');
+  const printer = await page.context().newPage();
+  await printer.setContent(
+    (await page.locator('iframe[data-printed]').getAttribute('srcdoc'))!,
+  );
+  const pdf = await printer.pdf({ preferCSSPageSize: true });
+  await printer.close();
+  const pages = (await extractText(new Uint8Array(pdf))).text;
+  return pages.map(words => words.replace(/\s+/g, ' '));
+}
+
+test('acceptance 10: a CSV export holds the rows in range, with headers', async ({
+  page,
+}) => {
+  await start(page);
+  // Clocks went back in Edmonton on November 2, which was 25 hours long.
+  const lateThatDay = Date.parse('2025-11-02T23:30-07:00');
+  await seedRecords(page, {
+    measurements: [
+      weight('2025-10-31', 101),
+      weight('2025-11-01', 100, AWKWARD),
+      weight('2025-11-03', 99),
+    ],
+    intakeEntries: [
+      water(Date.parse('2025-11-01T00:00-06:00'), 300),
+      water(lateThatDay, 200),
+      water(lateThatDay + 3_600_000, 100),
+    ],
+  });
+  await openFromMore(page, 'Export');
+  await expect(
+    text(page, /In a browser, each kind of record is a download/),
+  ).toBeVisible();
+  await expect(text(page, /they go with every export/)).toBeVisible();
+  await chooseRange(page, '2025-11-01', '2025-11-02');
+  const files = await exportCsv(page);
+  expect(files['measurements.csv']).toMatchObject([
+    { date: '2025-11-01', weight_kg: '100', bmi: '34.6', note: AWKWARD },
+  ]);
+  expect(files['intake.csv']).toMatchObject([
+    { at: '2025-11-01T00:00:00.000-06:00', amount_ml: '300' },
+    { at: '2025-11-02T23:30:00.000-07:00', amount_ml: '200' },
+  ]);
+});
+
+test("the printed report has the user's units, text as text, and headers on every page", async ({
+  page,
+}) => {
+  await start(page);
+  const days = eachDayOf({ from: '2025-01-01', to: '2025-08-31' });
+  const noonOf = (day: string) => Date.parse(`${day}T19:00Z`);
+  const samples = oneOfEach('<img src=x>', days[0], noonOf(days[0]));
+  await seedRecords(page, {
+    ...samples,
+    settings: { units: 'imperial', waterGoalMl: 1800 },
+    measurements: days.map(day => weight(day)),
+    intakeEntries: days.map(day => water(noonOf(day), 1234)),
+    guideItems: days
+      .slice(0, 90)
+      .map(day => ({ ...samples.guideItems[0], id: day, at: noonOf(day) })),
+  });
+  await openFromMore(page, 'Export');
+  const pages = await exportPdf(page);
+  await expect(
+    text(page, /In a browser, the print dialog opens/),
+  ).toBeVisible();
+
+  expect(pages[0]).toContain(DISCLAIMER);
+  expect(pages[0]).toContain('Water 1234 ml 1800 ml 243');
+  expect(pages[0]).toContain('<img src=x> (program)');
+  const tables = [
+    [/220\.5 lb 5 ft 7 in 34\.6/g, /Date Weight Height BMI/, 243],
+    [/2025 1234 — — —/g, /Date Water \(ml\) Calories \(kcal\)/, 243],
+    [/Test missed/g, /Date Time Title Kind Status Location Notes/, 90],
+  ] as const;
+  for (const [row, headers, count] of tables) {
+    const holding = pages.filter(words => words.match(row));
+    expect(holding.length).toBeGreaterThan(1);
+    holding.forEach(words => expect(words).toMatch(headers));
+    expect(pages.join().match(row)).toHaveLength(count);
+  }
+
+  await tap(page, 'Back');
+  await askToDeleteAccount(page);
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(page.locator('iframe')).toHaveCount(0);
+});
+
+test('a reversed range and an empty one show their errors and make no file', async ({
+  page,
+}) => {
+  await start(page);
+  await logWeight(page, { Weight: '100' });
+  await openFromMore(page, 'Export');
+  const downloads = watchDownloads(page);
+  await chooseRange(page, '2020-02-01', '2020-01-31');
+  await tap(page, 'Export CSV');
+  const reversed = text(page, 'The end cannot be before the start.');
+  await expect(reversed).toBeVisible();
+  await page.getByLabel('From', { exact: true }).fill('2020-01-01');
+  await expect(reversed).toBeHidden();
+  await tap(page, 'Export CSV');
+  await expect(
+    text(page, /^There are no weights, intake or guide/),
+  ).toBeVisible();
+
+  await page.getByLabel('To', { exact: true }).fill('9999-12-31');
+  expect((await exportCsv(page))['measurements.csv']).toHaveLength(1);
+  expect(downloads).toHaveLength(CSV_FILES);
+});
+
+test('the sign-out dialog and the delete screen offer an export first', async ({
+  page,
+}) => {
+  await start(page);
+  await logWeight(page, { Weight: '100' });
+  await openFromMore(page, 'Settings');
+  await tap(page, 'Sign out');
+  await answer(page, 'Export first');
+  expect((await exportCsv(page))['measurements.csv']).toMatchObject([
+    { weight_kg: '100' },
+  ]);
+
+  await tap(page, 'Back');
+  await tap(page, 'Delete account');
+  await tap(page, 'Export first');
+  expect((await exportPdf(page))[0]).toContain('100.0 kg');
+  await tap(page, 'Back');
+  await expect(heading(page, 'Delete account')).toBeVisible();
+});
+
+test('Welcome exports the records of an account deleted elsewhere, given its email', async ({
+  page,
+  newDevice,
+}) => {
+  const email = await start(page);
+  await logWeight(page, { Weight: '100' });
+  const other = await newDevice();
+  await other.goto('/');
+  await signIn(other, email);
+  await tap(other, 'Skip');
+  await askToDeleteAccount(other);
+  await expect(button(other, 'Sign in')).toBeVisible();
+
+  await resume(page);
+  await tap(page, /^Export records of/);
+  const downloads = watchDownloads(page);
+  await fill(page, { Email: 'someone@example.org' });
+  await tap(page, 'Export CSV');
+  await expect(
+    text(page, "That isn't the email of this account."),
+  ).toBeVisible();
+  await fill(page, { Email: email.toUpperCase() });
+  expect((await exportCsv(page))['measurements.csv']).toMatchObject([
+    { weight_kg: '100' },
+  ]);
+  expect(downloads).toHaveLength(CSV_FILES);
+});

@@ -3,6 +3,7 @@ import SQLite, {
   type ResultSet,
   type SQLiteDatabase,
 } from 'react-native-sqlite-storage';
+import { bestEffort } from '../domain/failures';
 import { createSerialQueue } from '../domain/serialQueue';
 import type {
   DatabaseFiles,
@@ -13,17 +14,12 @@ import type {
 
 type Fail = (failure?: string | { message: string }) => void;
 
-/** The callback methods as they behave; the published types differ or lack them. */
+/** The callback methods as they behave; the published types differ. */
 interface NativeDatabase extends Pick<SQLiteDatabase, 'close'> {
   executeSql(
     sql: string,
     params: unknown[],
     succeed: (result: ResultSet) => void,
-    fail: Fail,
-  ): void;
-  sqlBatch(
-    statements: [string, unknown[]][],
-    succeed: () => void,
     fail: Fail,
   ): void;
 }
@@ -65,23 +61,26 @@ async function query<Row>(
   return rows.raw();
 }
 
+/**
+ * The library's transaction() commits at the first await. Its sqlBatch sends
+ * every statement at once, so they run and commit even after BEGIN has failed
+ * or a full disk has ended the transaction. So each is sent by itself.
+ */
 async function transact(
   database: NativeDatabase,
   statements: readonly SqlStatement[],
 ): Promise<void> {
   try {
-    // Unlike transaction(), sqlBatch can't commit half of its work.
-    await promised((succeed, fail) =>
-      database.sqlBatch(
-        statements.map(({ sql, params = [] }) => [sql, [...params]]),
-        succeed,
-        fail,
-      ),
-    );
+    for (const { sql, params = [] } of [
+      { sql: 'BEGIN' },
+      ...statements,
+      { sql: 'COMMIT' },
+    ]) {
+      await query(database, sql, params);
+    }
   } catch (error) {
-    // It rolls back after a failed statement but not after a failed COMMIT,
-    // which would block every later write. Where it did, this one fails.
-    await query(database, 'ROLLBACK', []).catch(() => {});
+    // This fails in turn where SQLite has already rolled back.
+    await bestEffort(() => query(database, 'ROLLBACK', []));
     throw error;
   }
 }

@@ -118,13 +118,23 @@ describe('failures', () => {
     expect(sqlite.openFiles()).toEqual([]);
   });
 
-  it.each([/^INSERT/, /^COMMIT/])('reports a write failing at %p', async at => {
+  it.each([/^BEGIN/, /^INSERT/, /^COMMIT/])(
+    'reports a write failing at %p',
+    async at => {
+      const database = await openNotes();
+      sqlite.failNext(at);
+      await expect(database.write([insert(NOTE)])).rejects.toThrow(Error);
+      expect(await notesIn(database)).toEqual([]);
+      await database.write([insert(NOTE)]);
+      expect(await notesIn(database)).toHaveLength(1);
+    },
+  );
+
+  it("rejects, and doesn't hang, when the library's own first query fails", async () => {
     const database = await openNotes();
-    sqlite.failNext(at);
-    await expect(database.write([insert(NOTE)])).rejects.toThrow(Error);
+    sqlite.failNext(/^SELECT 1$/);
+    await expect(notesIn(database)).rejects.toThrow(Error);
     expect(await notesIn(database)).toEqual([]);
-    await database.write([insert(NOTE)]);
-    expect(await notesIn(database)).toHaveLength(1);
   });
 
   it('rejects with an Error where the library gives nothing', async () => {

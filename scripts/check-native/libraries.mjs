@@ -64,6 +64,15 @@ export const libraryChecks = {
     );
   },
 
+  "FlashList survives a removed row's last layout event"() {
+    assert.match(
+      readCode(
+        'node_modules/@shopify/flash-list/dist/recyclerview/RecyclerView.js',
+      ),
+      /validateItemSize = [^}]*tryGetLayout\(index\)/,
+    );
+  },
+
   'none names jcenter(), which Gradle 9 removed'() {
     assertNone(
       offending(library =>

@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -8,6 +7,8 @@ import { parseISO } from 'date-fns/parseISO';
 export type Day = string;
 /** A time on the local clock, as 14:00. */
 export type ClockTime = string;
+
+const DAY_MS = 86_400_000;
 
 /** Both days are included. */
 export interface DayRange {
@@ -47,7 +48,12 @@ export function shiftDay(day: Day, days: number): Day {
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from));
+  // A bare date is parsed as UTC, where every day is as long as the next.
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function clocksChangeOn(day: Day): boolean {
+  return endOf(day) - startOf(day) !== DAY_MS;
 }
 
 export function eachDayOf({ from, to }: DayRange): Day[] {

@@ -1,18 +1,32 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, TouchableOpacity } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
-import { clockTimeOf, dayOf, endOf, instantOf } from '../domain/days';
+import {
+  clocksChangeOn,
+  clockTimeOf,
+  dayOf,
+  endOf,
+  instantOf,
+  shiftDay,
+  type Day,
+} from '../domain/days';
 import type { MomentPickerProps } from './momentPickerProps';
 
-// Any day on which no zone changes its clocks, so that every time exists.
-const PLAIN_DAY = '2001-01-17';
+/**
+ * A day on which every time exists. It must be a near one: the engine and the
+ * native picker can disagree about a zone's offset in other years.
+ */
+function plainDay(): Day {
+  const today = dayOf(Date.now());
+  return clocksChangeOn(today) ? shiftDay(today, 1) : today;
+}
 
 function shownDate({ mode, value }: MomentPickerProps): Date {
   if (!value) {
     return new Date();
   }
   return new Date(
-    mode === 'date' ? instantOf(value, '12:00') : instantOf(PLAIN_DAY, value),
+    mode === 'date' ? instantOf(value, '12:00') : instantOf(plainDay(), value),
   );
 }
 
@@ -22,7 +36,8 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
   return (
     <>
       <TouchableOpacity
-        role="button"
+        // This component drops `role`.
+        accessibilityRole="button"
         aria-label={label}
         aria-valuetext={value || 'Not set'}
         style={style}

@@ -31,8 +31,10 @@ export interface Axis {
 export function axisFor(values: number[], fromZero = false): Axis {
   const low = fromZero ? 0 : Math.min(...values);
   const high = Math.max(...values);
+  // From zero, coarse steps would often leave the top half of the graph empty.
+  const units = fromZero ? [1, 1.5, 2, 3, 4, 5, 6, 8] : [0.5, 1, 2];
   for (let magnitude = 1; ; magnitude *= 10) {
-    for (const step of [0.5, 1, 2].map(unit => unit * magnitude)) {
+    for (const step of units.map(unit => unit * magnitude)) {
       const spare =
         AXIS_SECTIONS - Math.ceil(high / step) + Math.floor(low / step);
       if (spare >= 0) {

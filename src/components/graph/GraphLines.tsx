@@ -26,6 +26,9 @@ const HEADROOM = 10;
 /** and draws its lines this much too high unless given as much extra height. */
 const LIFT = 11;
 
+/** The library makes three label views for each point of its first line. */
+const UNSEEN_FIRST_LINE = { data: [{ value: 0 }], hideDataPoints: true };
+
 /** The lines and dots alone; TimeGraph draws the axes and takes the taps. */
 export function GraphLines({
   width,
@@ -59,7 +62,7 @@ export function GraphLines({
       <LineChart
         // It works out its lines once, and would keep them under new dots.
         key={JSON.stringify(dataSet)}
-        dataSet={dataSet}
+        dataSet={[UNSEEN_FIRST_LINE, ...dataSet]}
         width={width}
         height={FOOTROOM + height}
         maxValue={FOOTROOM + height}

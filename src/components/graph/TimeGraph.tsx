@@ -52,7 +52,7 @@ function summarize({ name, values, format }: Series): string {
 export function TimeGraph({ range, days, series, daily }: Props): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
-  const [width, setWidth] = useState(0);
+  const [{ x: left, width }, setPlot] = useState({ x: 0, width: 0 });
   const [tapped, setTapped] = useState<Day | null>(null);
 
   const chosen =
@@ -92,7 +92,7 @@ export function TimeGraph({ range, days, series, daily }: Props): ReactElement {
         <AxisLabels axis={axes[0]} tone={series[0].tone} />
         <View
           style={styles.plot}
-          onLayout={event => setWidth(event.nativeEvent.layout.width)}
+          onLayout={event => setPlot(event.nativeEvent.layout)}
         >
           {axes[0].ticks.map(tick => (
             <View key={tick} style={styles.rule} />
@@ -125,7 +125,11 @@ export function TimeGraph({ range, days, series, daily }: Props): ReactElement {
       </View>
       <View
         aria-hidden
-        style={[styles.ends, range.from === range.to && styles.loneDay]}
+        style={[
+          styles.ends,
+          { left, width: width || undefined },
+          range.from === range.to && styles.loneDay,
+        ]}
       >
         {[...new Set([range.from, range.to])].map(day => (
           <Text key={day} variant="tab" tone="muted" capped>
@@ -149,6 +153,10 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.controlBorder,
   },
   overlay: { position: 'absolute', inset: 0 },
-  ends: { flexDirection: 'row', justifyContent: 'space-between' },
+  ends: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
   loneDay: { justifyContent: 'center' },
 }));

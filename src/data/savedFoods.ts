@@ -18,6 +18,7 @@ export function allSavedFoods(records: Records): Promise<SavedFood[]> {
   return savedFoods.select(records, 'ORDER BY name COLLATE NOCASE');
 }
 
+/** The food with the likeliest of the readings. */
 export async function foodWithBarcode(
   records: Records,
   readings: Barcode[],
@@ -25,8 +26,8 @@ export async function foodWithBarcode(
   const placeholders = readings.map(() => '?').join(', ');
   const [food] = await savedFoods.select(
     records,
-    `WHERE barcode IN (${placeholders})`,
-    readings,
+    `WHERE barcode IN (${placeholders}) ORDER BY barcode = ? DESC`,
+    [...readings, readings[0]],
   );
   return food ?? null;
 }

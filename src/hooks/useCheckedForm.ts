@@ -21,7 +21,7 @@ export type FormControl<Input extends FieldValues> = Control<
 
 export interface CheckedForm<Input extends FieldValues> extends Pick<
   UseFormReturn<Input>,
-  'setValue' | 'getValues' | 'watch' | 'clearErrors'
+  'setValue' | 'getValues' | 'watch' | 'clearErrors' | 'reset' | 'trigger'
 > {
   control: FormControl<Input>;
   submit: Action;
@@ -73,13 +73,16 @@ export function useCheckedForm<Input extends FieldValues, Output>({
     }
   }, attempt);
 
-  const { control, setValue, getValues, watch, clearErrors } = form;
+  const { control, setValue, getValues, watch, clearErrors, reset, trigger } =
+    form;
   return {
     control,
     setValue,
     getValues,
     watch,
     clearErrors,
+    reset,
+    trigger,
     submit,
     changed: form.formState.isDirty,
     finished,

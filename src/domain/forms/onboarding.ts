@@ -11,10 +11,12 @@ export interface OnboardingInput {
 
 export type OnboardingAnswers = Goals & Pick<Settings, 'units' | 'heightCm'>;
 
+/** `carriedCm` was typed before the units were switched, and stays exact. */
 export function onboardingRule(
   units: UnitSystem,
+  carriedCm: number | null = null,
 ): Rule<OnboardingAnswers, OnboardingInput> {
   return z
-    .object({ height: heightRule(units), goals: goalsRule })
+    .object({ height: heightRule(units, carriedCm), goals: goalsRule })
     .transform(({ height, goals }) => ({ units, heightCm: height, ...goals }));
 }

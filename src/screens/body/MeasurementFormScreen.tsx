@@ -16,9 +16,11 @@ import {
 } from '../../domain/forms/measurement';
 import { formatHeight, formatWeight, weightUnit } from '../../domain/units';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useNewDay } from '../../hooks/useNewDay';
 import { useQuery } from '../../hooks/useQuery';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useRecords, useSettings } from '../../hooks/useSession';
+import { useWholeFormCheck } from '../../hooks/useWholeFormCheck';
 import type { ScreenProps } from '../../navigation/routes';
 import { HeightFields } from './HeightFields';
 import { measurementDeletion } from './measurementDeletion';
@@ -64,6 +66,13 @@ export function MeasurementFormScreen({
     },
   });
   const { control } = form;
+
+  useWholeFormCheck(form);
+  useNewDay(() => {
+    if (!stored && !form.changed) {
+      form.reset(measurementInputOf(units));
+    }
+  });
 
   return (
     <FormScreen

@@ -18,8 +18,10 @@ import {
 } from '../../domain/forms/intake';
 import { nutritionInputOf } from '../../domain/forms/nutrition';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useNewDay } from '../../hooks/useNewDay';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useRecords } from '../../hooks/useSession';
+import { useWholeFormCheck } from '../../hooks/useWholeFormCheck';
 import type { ScreenProps } from '../../navigation/routes';
 import { intakeDeletion } from './intakeDeletion';
 import { NutritionFields } from './NutritionFields';
@@ -34,7 +36,7 @@ export function IntakeFormScreen({
   const { type, day, stored, food } = route.params;
   const records = useRecords();
   const id = useRecordId(stored);
-  const [shownAt] = useState(() => stored?.at ?? nowOn(day));
+  const [shownAt, setShownAt] = useState(() => stored?.at ?? nowOn(day));
   const form = useCheckedForm({
     rule: intakeRule(shownAt),
     initial: stored ? intakeInputOf(stored) : blankIntakeInput(type, shownAt),
@@ -42,6 +44,15 @@ export function IntakeFormScreen({
   });
   const { control, setValue } = form;
   const chosenType = form.watch('type');
+
+  useWholeFormCheck(form);
+  useNewDay(() => {
+    if (!stored && !form.changed) {
+      const now = nowOn(day);
+      setShownAt(now);
+      form.reset(blankIntakeInput(type, now));
+    }
+  });
 
   useEffect(() => {
     if (food) {

@@ -22,7 +22,7 @@ export function MetricsScreen(): ReactElement {
   const add = (): void =>
     section === 'body'
       ? navigate('MeasurementForm')
-      : navigate('IntakeForm', { type: 'food', day });
+      : navigate('IntakeForm', { type: 'food', day: pickedDay ?? undefined });
   const switcher = (
     <Pills
       label="Section"

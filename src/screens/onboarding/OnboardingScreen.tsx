@@ -7,7 +7,7 @@ import { Pills } from '../../components/Pills';
 import { Screen } from '../../components/Screen';
 import type { UnitSystem } from '../../domain/entities';
 import { goalsInputOf } from '../../domain/forms/goals';
-import { heightInputOf } from '../../domain/forms/height';
+import { heightInputOf, heightRule } from '../../domain/forms/height';
 import {
   onboardingRule,
   type OnboardingAnswers,
@@ -16,6 +16,7 @@ import { unitSystemNames } from '../../domain/units';
 import { useAction } from '../../hooks/useAction';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useSession, useSettings } from '../../hooks/useSession';
+import { useWholeFormCheck } from '../../hooks/useWholeFormCheck';
 import { HeightFields } from '../body/HeightFields';
 import { GoalFields } from '../settings/GoalFields';
 
@@ -23,15 +24,29 @@ export function OnboardingScreen(): ReactElement {
   const { records, arrival } = useSession();
   const settings = useSettings();
   const [units, setUnits] = useState<UnitSystem>(settings.units);
+  const [carriedCm, setCarriedCm] = useState<number | null>(null);
 
   const finish = (answers?: OnboardingAnswers): Promise<void> =>
     records.saveSettings({ ...answers, onboardedAt: Date.now() });
   const skip = useAction(() => finish());
   const form = useCheckedForm({
-    rule: onboardingRule(units),
+    rule: onboardingRule(units, carriedCm),
     initial: { height: heightInputOf(null), goals: goalsInputOf(settings) },
     onSubmit: finish,
   });
+
+  useWholeFormCheck(form);
+
+  const switchUnits = (next: UnitSystem): void => {
+    const typed = form.getValues('height');
+    const height = heightRule(units, carriedCm).safeParse(typed);
+    if (height.success) {
+      setCarriedCm(height.data);
+      form.setValue('height', heightInputOf(height.data));
+    }
+    form.clearErrors('height');
+    setUnits(next);
+  };
 
   return (
     <Screen
@@ -61,7 +76,7 @@ export function OnboardingScreen(): ReactElement {
           label="Units"
           options={unitSystemNames}
           value={units}
-          onChange={setUnits}
+          onChange={switchUnits}
         />
       </Field>
       <HeightFields

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { saveIntakeEntry } from '../../../../src/data/intake';
+import { saveMeasurement } from '../../../../src/data/measurements';
+import { openRecords, type Records } from '../../../../src/data/records';
+import {
+  blankIntakeInput,
+  intakeRule,
+  type IntakeInput,
+} from '../../../../src/domain/forms/intake';
+import { databaseFiles } from '../../../../src/platform/database';
+
+/** A new account's database, through the phone's own adapter. */
+export const newRecords = () => openRecords(databaseFiles, 'records');
+
+export const weigh = (
+  records: Records,
+  date: string,
+  weightKg: number,
+  heightCm: number | null = null,
+) =>
+  saveMeasurement(records, {
+    id: randomUUID(),
+    date,
+    weightKg,
+    heightCm,
+    note: null,
+  });
+
+/** Saves what the Intake form would, had it been opened at that instant. */
+export function log(records: Records, at: string, typed: Partial<IntakeInput>) {
+  const instant = new Date(at).getTime();
+  const blank = blankIntakeInput(typed.amountMl ? 'water' : 'food', instant);
+  const entry = intakeRule(instant).parse({ ...blank, ...typed });
+  return saveIntakeEntry(records, { ...entry, id: randomUUID() });
+}
+
+export const protein = (proteinG: string) => ({
+  perServing: { calories: '', proteinG, carbsG: '' },
+});

@@ -1,0 +1,64 @@
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { Session } from '../../../../src/account/signInMachine';
+import { DialogProvider } from '../../../../src/components/Dialog';
+import { SessionContext } from '../../../../src/hooks/useSession';
+import type { StackParams } from '../../../../src/navigation/routes';
+import { MeasurementFormScreen } from '../../../../src/screens/body/MeasurementFormScreen';
+import { SavedFoodFormScreen } from '../../../../src/screens/foods/SavedFoodFormScreen';
+import { ScannerScreen } from '../../../../src/screens/foods/ScannerScreen';
+import { QuickLog } from '../../../../src/screens/home/QuickLog';
+import { IntakeFormScreen } from '../../../../src/screens/intake/IntakeFormScreen';
+import { ThemeProvider } from '../../../../src/theme/ThemeProvider';
+import { newRecords } from './records';
+
+const { Navigator, Screen } = createNativeStackNavigator<StackParams>();
+const navigation = createNavigationContainerRef<StackParams>();
+
+/** The phone's tracking forms, behind Home's quick buttons. */
+export async function openQuickLog() {
+  const records = await newRecords();
+  render(
+    <SessionContext value={{ records } as Session}>
+      <ThemeProvider>
+        <DialogProvider>
+          <NavigationContainer ref={navigation}>
+            <Navigator screenOptions={{ headerShown: false }}>
+              <Screen name="Tabs" component={QuickLog} />
+              <Screen
+                name="MeasurementForm"
+                component={MeasurementFormScreen}
+              />
+              <Screen name="IntakeForm" component={IntakeFormScreen} />
+              <Screen name="Scanner" component={ScannerScreen} />
+              <Screen name="SavedFoodForm" component={SavedFoodFormScreen} />
+            </Navigator>
+          </NavigationContainer>
+        </DialogProvider>
+      </ThemeProvider>
+    </SessionContext>,
+  );
+  return records;
+}
+
+export const openScreens = () =>
+  navigation.getRootState()!.routes.map(route => route.name);
+
+/** Taps, and lets the database and the screen catch up. */
+export async function tap(name: string, times = 1) {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    for (let count = 0; count < times; count += 1) {
+      fireEvent.press(button);
+    }
+    await new Promise(resolve => setImmediate(resolve));
+  });
+}
+
+export const field = (label: string) => screen.getByLabelText(label);
+export const type = (label: string, text: string) =>
+  act(async () => fireEvent.changeText(field(label), text));

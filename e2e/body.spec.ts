@@ -160,7 +160,9 @@ test('dots sit at their dates and level with their values, and a tap reads one o
   await expect(readout).toHaveText('Weight 120.0 kgBMI 41.5Wed, Jan 1, 2025');
 });
 
-test('a long list is read to its end as it scrolls', async ({ page }) => {
+test('a long list is read as it scrolls, and keeps its place behind a form', async ({
+  page,
+}) => {
   await start(page);
   await seedRecords(page, {
     measurements: Array.from({ length: 100 }, (_, index) => ({
@@ -177,4 +179,11 @@ test('a long list is read to its end as it scrolls', async ({ page }) => {
     await page.mouse.wheel(0, 5000);
     await expect(card(page, '100.0 kg')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0], timeout: 30_000 });
+
+  await card(page, '101.0 kg').click();
+  await fill(page, { Weight: '99' });
+  const drawn = page.getByText(/^\d+\.0 kg$/);
+  expect(await drawn.count()).toBeLessThan(30);
+  await save(page);
+  await expect(card(page, '99.0 kg')).toBeInViewport();
 });

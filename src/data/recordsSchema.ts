@@ -92,4 +92,8 @@ export const recordsMigrations: Migrations = [
       notes TEXT
     )`,
   ],
+  [
+    // Thinning reads every weight, and need not read the notes with them.
+    'CREATE INDEX bodyByDate ON measurements (date, weightKg, heightCm)',
+  ],
 ];

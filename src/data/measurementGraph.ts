@@ -1,31 +1,43 @@
-import { daysBetween, type Day, type DayRange } from '../domain/days';
+import { daysBetween, shiftDay, type Day, type DayRange } from '../domain/days';
 import type { Measurement } from '../domain/entities';
 import { measurements } from './measurements';
 import type { Records } from './records';
 
 /** The chart library makes several views for each point. */
 export const MOST_GRAPH_POINTS = 120;
-const BUCKETS = 40;
+const STRETCHES = 40;
 
 const IN_RANGE = 'date >= ?1 AND date <= ?2';
 const BMI_ORDER = 'weightKg / (heightCm * heightCm)';
 
 /** Beside min() or max(), SQLite gives the date of the row that holds it. */
-function datesOf(extreme: string, grouping = ''): string {
-  return `SELECT date FROM (SELECT date, ${extreme} FROM measurements WHERE ${IN_RANGE} ${grouping})`;
+function dateOf(extreme: string): string {
+  return `SELECT date FROM (SELECT date, ${extreme} FROM measurements WHERE ${IN_RANGE})`;
+}
+
+/** Each stretch is a short walk along the index, which GROUP BY would sort. */
+function firstOfEachStretch(order: string): string {
+  return `SELECT (SELECT date FROM measurements
+    WHERE date >= start AND date < next ORDER BY ${order} LIMIT 1) FROM stretches`;
 }
 
 function thinning(first: Day, last: Day): string {
-  const bucketDays = (daysBetween(first, last) + 1) / BUCKETS;
-  const byBucket = `GROUP BY CAST((julianday(date) - julianday('${first}')) / ${bucketDays} AS INTEGER)`;
+  const days = daysBetween(first, last) + 1;
+  const edge = (index: number): Day =>
+    shiftDay(first, Math.ceil((days * index) / STRETCHES));
+  const stretches = Array.from(
+    { length: STRETCHES },
+    (_, index) => `('${edge(index)}', '${edge(index + 1)}')`,
+  );
   const kept = [
-    datesOf('min(weightKg)', byBucket),
-    datesOf('max(weightKg)', byBucket),
-    datesOf(`min(${BMI_ORDER})`),
-    datesOf(`max(${BMI_ORDER})`),
+    firstOfEachStretch('weightKg'),
+    firstOfEachStretch('weightKg DESC'),
+    dateOf(`min(${BMI_ORDER})`),
+    dateOf(`max(${BMI_ORDER})`),
     `VALUES ('${first}'), ('${last}')`,
   ];
-  return `date IN (${kept.join(' UNION ALL ')})`;
+  return `date IN (WITH stretches (start, next) AS (VALUES ${stretches.join(', ')})
+    ${kept.join(' UNION ALL ')})`;
 }
 
 /**
@@ -37,13 +49,15 @@ export async function graphMeasurements(
   range: DayRange | null,
 ): Promise<Measurement[]> {
   const bounds = [range?.from ?? '0000', range?.to ?? '9999'];
+  const rows = `FROM measurements WHERE ${IN_RANGE}`;
   const [{ count, first, last }] = await records.select<{
     count: number;
     first: Day;
     last: Day;
   }>(
-    `SELECT count(*) AS count, min(date) AS first, max(date) AS last
-    FROM measurements WHERE ${IN_RANGE}`,
+    // Asked apart, each stops as soon as it has its answer.
+    `SELECT (SELECT count(*) FROM (SELECT 1 ${rows} LIMIT ${MOST_GRAPH_POINTS + 1})) AS count,
+      (SELECT min(date) ${rows}) AS first, (SELECT max(date) ${rows}) AS last`,
     bounds,
   );
   const wanted = count > MOST_GRAPH_POINTS ? thinning(first, last) : IN_RANGE;

@@ -17,6 +17,7 @@ import {
   text,
 } from './steps';
 import { expect, test } from './support';
+import { seedRecords } from './support/seedRecords';
 
 const topOf = async (element: Locator) => (await element.boundingBox())!.y;
 
@@ -78,4 +79,32 @@ test('Skip is remembered, and so are theme, accent, goals and the order of cards
   expect(await topOf(button(page, 'Log water'))).toBeLessThan(
     await topOf(text(page, '0/1800 ml')),
   );
+});
+
+test("Home's next guide item is the earliest that is still upcoming", async ({
+  page,
+}) => {
+  const item = (title: string, hours: number, done = false) => ({
+    id: title,
+    title,
+    kind: 'test' as const,
+    at: Date.now() + hours * 3_600_000,
+    location: null,
+    notes: null,
+    reminderOn: false,
+    leadMinutes: 60 as const,
+    done,
+  });
+  await start(page);
+  await seedRecords(page, {
+    guideItems: [
+      item('Later', 48),
+      item('Past', -1),
+      item('Early', 1, true),
+      item('Soonest', 24),
+    ],
+  });
+  await expect(text(page, /^(Later|Past|Early|Soonest)$/)).toHaveText([
+    'Soonest',
+  ]);
 });

@@ -180,7 +180,14 @@ test('a long list is read as it scrolls, and keeps its place behind a form', asy
     await expect(card(page, '100.0 kg')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0], timeout: 30_000 });
 
-  await card(page, '101.0 kg').click();
+  // Tapped while the list still moves, so its scroll ends behind the form.
+  await card(page, '101.0 kg').evaluate((row: HTMLElement) => {
+    addEventListener('scroll', () => row.click(), {
+      capture: true,
+      once: true,
+    });
+    row.scrollIntoView({ block: 'end' });
+  });
   await fill(page, { Weight: '99' });
   const drawn = page.getByText(/^\d+\.0 kg$/);
   expect(await drawn.count()).toBeLessThan(30);

@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { refusals } from './errors';
 
 export const PASSWORD_MIN_LENGTH = 8;
-export const PASSWORD_MAX_LENGTH = 256;
+const PASSWORD_MAX_LENGTH = 256;
 const EMAIL_MAX_LENGTH = 254;
+
+export const NEW_PASSWORD_HINT = `At least ${PASSWORD_MIN_LENGTH} characters. A few unrelated words work well.`;
 
 const invalidEmail = { error: refusals.invalid_email.message, abort: true };
 

@@ -1,4 +1,6 @@
-export const PRODUCT_NAME = 'Bariatric Health Tracker';
+import app from '../../app.json';
+
+export const PRODUCT_NAME = app.displayName;
 
 /** Plain text, and nothing in it that a user typed. */
 export interface Message {

@@ -77,8 +77,13 @@ export function registerDeleteAccount(
       }
       await deleteAccountByPassword(contextOf(services, request), typed);
     } catch (error) {
-      const { message } = beginRefusal(reply, error);
-      return sendPage(reply, TITLE, form(typed.email, message));
+      const { code, message } = beginRefusal(reply, error);
+      // A second click, which no script stops, finds the account gone.
+      const orGone =
+        code === 'invalid_credentials'
+          ? ' If you have just deleted the account, it is gone.'
+          : '';
+      return sendPage(reply, TITLE, form(typed.email, message + orGone));
     }
     return sendPage(reply, 'Account deleted', aboutRecords);
   });

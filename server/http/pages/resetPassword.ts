@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { calls, pages } from '../../../contract/calls';
-import { PASSWORD_MIN_LENGTH } from '../../../contract/credentials';
+import { NEW_PASSWORD_HINT } from '../../../contract/credentials';
 import { accountIdOfLink, confirmReset } from '../../accounts/reset';
 import type { Services } from '../../accounts/services';
 import { Refusal } from '../../refusal';
@@ -10,6 +10,12 @@ import { html, type Html } from './html';
 import { problem, sendPage } from './layout';
 
 const TITLE = 'Choose a new password';
+// These pages have no script to stop a second click, which finds the link used.
+const deadLink = (): Refusal =>
+  new Refusal('invalid_token', {
+    message:
+      'This link has expired or was already used. If you have just saved a password, sign in with it. Otherwise choose "Forgot password?" in the app for a new link.',
+  });
 const formSchema = calls.confirmReset.body;
 const linkSchema = formSchema.pick({ token: true });
 
@@ -26,10 +32,7 @@ function form(token: string, error?: string): Html {
         aria-describedby="rule"
         required
       />
-      <p class="hint" id="rule">
-        At least ${String(PASSWORD_MIN_LENGTH)} characters. A few unrelated
-        words work well.
-      </p>
+      <p class="hint" id="rule">${NEW_PASSWORD_HINT}</p>
       ${problem(error)}
       <button>Save password</button>
     </form>`;
@@ -42,7 +45,7 @@ export function registerResetPassword(
   scope.get(pages.resetPassword, async (request, reply) => {
     const token = linkSchema.safeParse(request.query).data?.token ?? '';
     if (!(await accountIdOfLink(services.database.queries, token))) {
-      throw new Refusal('invalid_token');
+      throw deadLink();
     }
     return sendPage(reply, TITLE, form(token));
   });
@@ -54,7 +57,7 @@ export function registerResetPassword(
     } catch (error) {
       const refusal = beginRefusal(reply, error);
       if (refusal.code === 'invalid_token') {
-        throw refusal;
+        throw deadLink();
       }
       return sendPage(reply, TITLE, form(typed.token, refusal.message));
     }

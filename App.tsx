@@ -1,12 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ServicesContext } from './src/hooks/useServices';
 import { AppRoot } from './src/navigation/AppRoot';
 import { devicePorts } from './src/services/devicePorts';
-import { createServices } from './src/services/services';
+import { createServices, type Services } from './src/services/services';
+
+// Android mounts the app anew, in the same runtime, after a change of text size
+// or language. Open databases and running timers must outlive that.
+let services: Services | undefined;
 
 export default function App(): ReactElement {
-  const [services] = useState(() => createServices(devicePorts()));
+  services ??= createServices(devicePorts());
   return (
     <SafeAreaProvider>
       <ServicesContext value={services}>

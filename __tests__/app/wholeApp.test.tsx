@@ -72,21 +72,21 @@ test("the whole app runs on the phone's adapters, from sign-up through every tab
   await save({}, 'Home');
   await see('25/60 g');
 
-  await press('tab', 'Metrics');
+  await tap('Metrics');
   const graph = await find('img', /Weight: 100.0 kg. BMI: 34.6/);
   fireEvent(graph, 'layout', { nativeEvent: { layout: { width: 300 } } });
   await see(NOTE);
   await press('radio', 'Intake');
   await see('Shake');
 
-  await press('tab', 'Guide');
+  await tap('Guide');
   await tap('Add');
   await press('switch', 'Reminder');
   await save({ Title: 'Dietitian' }, 'Guide');
   await see('Upcoming');
   expect(notifications.scheduled()).toHaveLength(1);
 
-  await press('tab', 'Resources');
+  await tap('Resources');
   await tap(/^Tracking/);
   await tap(/BMI/);
   await see(/no clinician has reviewed/);
@@ -98,7 +98,7 @@ test("the whole app runs on the phone's adapters, from sign-up through every tab
   expect(within(map).getAllByRole('button')).toHaveLength(6);
   await tap('Back');
 
-  await press('tab', 'More');
+  await tap('More');
   await tap('Timers');
   await tap('Start the meal timer');
   await waitFor(() => expect(notifications.scheduled()).toHaveLength(2));

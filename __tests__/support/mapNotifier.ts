@@ -19,6 +19,8 @@ export class MapNotifier implements Notifier {
 
   permission = async () => this.answer;
 
+  caveat = async () => null;
+
   schedule = async (id: string, title: string, fireAt: number) => {
     if (this.refusesToSchedule || fireAt <= Date.now()) {
       throw new Error('The alert was refused.');

@@ -84,6 +84,7 @@ export function createApiClient(
     if (baseURL === null) {
       throw failure('no_address');
     }
+    const deadline = Date.now() + TIMEOUT_MS;
     const response = await http
       .request({
         method: calls[name].method,
@@ -92,7 +93,9 @@ export function createApiClient(
         headers: token ? { Authorization: `Bearer ${token}` } : {},
       })
       .catch((error: { code?: string }) => {
-        throw failure(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+        // Android reports a timeout as any other network error.
+        const timedOut = error.code === 'ETIMEDOUT' || Date.now() >= deadline;
+        throw failure(timedOut ? 'timeout' : 'offline');
       });
     return readAnswer(name, response) as AnswerOf<typeof name>;
   };

@@ -1,5 +1,5 @@
 import { eraseRecords, type Records } from '../data/records';
-import { ExplainedError } from '../domain/failures';
+import { ExplainedError, FieldError } from '../domain/failures';
 import {
   currentSession,
   deviceAccount,
@@ -40,7 +40,7 @@ export async function readLeftRecords<Result>(
     throw new ExplainedError('Sign in to that account to reach its records.');
   }
   if (!(await context.device()).hasEmail(account, email)) {
-    throw new ExplainedError("That isn't the email of this account.");
+    throw new FieldError('email', "That isn't the email of this account.");
   }
   return readClosedRecords(context, account, read);
 }

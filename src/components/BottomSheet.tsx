@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, SHEET_WIDTH, space } from '../theme/sizes';
 import { themedStyles } from '../theme/ThemeProvider';
 import { Button } from './Button';
+import { ModalLayer } from './ModalLayer';
 import { screenContent } from './Screen';
 import { Text } from './Text';
 
@@ -18,14 +19,8 @@ export function BottomSheet({ title, onClose, children }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View style={styles.scrim} onAccessibilityEscape={onClose}>
+    <ModalLayer label={title} onDismiss={onClose}>
+      <View style={styles.scrim}>
         {/* Not a Pressable, which would take the keyboard's focus from Close. */}
         <View
           style={StyleSheet.absoluteFill}
@@ -42,7 +37,7 @@ export function BottomSheet({ title, onClose, children }: Props): ReactElement {
           </ScrollView>
         </View>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

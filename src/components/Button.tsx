@@ -71,7 +71,12 @@ export function IconButton({
   ...rest
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} style={useStyles().iconButton} {...rest}>
+    <Touchable
+      repeats
+      aria-label={label}
+      style={useStyles().iconButton}
+      {...rest}
+    >
       <Icon glyph={icon} tone={tone} size="large" />
     </Touchable>
   );

@@ -11,18 +11,11 @@ interface Props {
   stripe?: boolean;
   /** Fills the height of its column. */
   grow?: boolean;
-  /** Makes the whole card one button, named by its text unless labelled. */
+  /** Makes the whole card one button, named by its text. */
   onPress?(): void;
-  label?: string;
 }
 
-export function Card({
-  children,
-  stripe,
-  grow,
-  onPress,
-  label,
-}: Props): ReactElement {
+export function Card({ children, stripe, grow, onPress }: Props): ReactElement {
   const styles = useStyles();
   const style = [styles.card, stripe && styles.striped, grow && styles.grow];
   const content = (
@@ -32,7 +25,7 @@ export function Card({
     </>
   );
   return onPress ? (
-    <Touchable aria-label={label} onPress={onPress} style={style}>
+    <Touchable onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (

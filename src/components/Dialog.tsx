@@ -2,15 +2,21 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
+  useId,
   useState,
+  type Dispatch,
+  type SetStateAction,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { radius, space } from '../theme/sizes';
 import { themedStyles } from '../theme/ThemeProvider';
 import { Button, type ButtonVariant } from './Button';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Question {
   title: string;
@@ -23,16 +29,47 @@ interface Question {
 /** Resolves with the label that was chosen, or null when dismissed. */
 type Ask = (question: Question) => Promise<string | null>;
 
-type OpenQuestion = Question & { answer(choice: string | null): void };
+type OpenQuestion = Question & {
+  asker: string;
+  answer(choice: string | null): void;
+};
 
-const DialogContext = createContext<Ask | null>(null);
+type SetQuestions = Dispatch<SetStateAction<OpenQuestion[]>>;
 
+const DialogContext = createContext<SetQuestions | null>(null);
+
+/** A question goes, unanswered, when the component that asked it does. */
 export function useDialog(): Ask {
-  const ask = useContext(DialogContext);
-  if (!ask) {
+  const setQuestions = useContext(DialogContext);
+  if (!setQuestions) {
     throw new Error('useDialog needs a DialogProvider above it.');
   }
-  return ask;
+  const asker = useId();
+  const withdraw = useCallback(
+    () =>
+      setQuestions(waiting =>
+        waiting.some(each => each.asker === asker)
+          ? waiting.filter(each => each.asker !== asker)
+          : waiting,
+      ),
+    [setQuestions, asker],
+  );
+  useEffect(() => withdraw, [withdraw]);
+
+  return useCallback(
+    question =>
+      new Promise(resolve => {
+        const answer = (choice: string | null): void => {
+          withdraw();
+          resolve(choice);
+        };
+        Keyboard.dismiss();
+        // An asker has one question at a time, so its newest stands.
+        withdraw();
+        setQuestions(waiting => [...waiting, { ...question, asker, answer }]);
+      }),
+    [setQuestions, asker, withdraw],
+  );
 }
 
 function Dialog({
@@ -43,14 +80,9 @@ function Dialog({
   answer,
 }: OpenQuestion): ReactElement {
   const styles = useStyles();
+  useAnnouncement(title);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(null)}
-    >
+    <ModalLayer atRoot label={title} onDismiss={() => answer(null)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <View style={styles.dialog}>
           <Text role="heading" aria-level={2} variant="title" centred>
@@ -74,7 +106,7 @@ function Dialog({
           />
         </View>
       </ScrollView>
-    </Modal>
+    </ModalLayer>
   );
 }
 
@@ -85,23 +117,8 @@ export function DialogProvider({
 }): ReactElement {
   // A question asked while another is open waits for its turn.
   const [questions, setQuestions] = useState<OpenQuestion[]>([]);
-  const ask = useCallback<Ask>(
-    question =>
-      new Promise(resolve => {
-        const open: OpenQuestion = {
-          ...question,
-          answer: choice => {
-            setQuestions(waiting => waiting.filter(each => each !== open));
-            resolve(choice);
-          },
-        };
-        Keyboard.dismiss();
-        setQuestions(waiting => [...waiting, open]);
-      }),
-    [],
-  );
   return (
-    <DialogContext value={ask}>
+    <DialogContext value={setQuestions}>
       {children}
       {questions.length > 0 && <Dialog {...questions[0]} />}
     </DialogContext>

@@ -14,19 +14,10 @@ export function Stack({
   children,
   gap = 'gap',
   grow,
-  centred,
-}: Props & { grow?: boolean; centred?: boolean }): ReactElement {
+}: Props & { grow?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <View
-      style={[
-        { gap: space[gap] },
-        grow && styles.grow,
-        centred && styles.centred,
-      ]}
-    >
-      {children}
-    </View>
+    <View style={[{ gap: space[gap] }, grow && styles.grow]}>{children}</View>
   );
 }
 
@@ -84,7 +75,6 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
 
 const useStyles = themedStyles(({ colours }) => ({
   grow: { flex: 1 },
-  centred: { alignItems: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
   spread: {
     justifyContent: 'space-between',

@@ -9,8 +9,13 @@ import { Notice } from './Notice';
 export function Spinner(): ReactElement {
   const { colours } = useTheme();
   return (
-    <View style={styles.spinner}>
-      <ActivityIndicator aria-label="Loading" color={colours.figure} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={styles.spinner}
+    >
+      <ActivityIndicator aria-hidden color={colours.figure} />
     </View>
   );
 }

@@ -14,6 +14,7 @@ export function ProgressBar({ label, share }: Props): ReactElement {
   const percent = Math.min(Math.round(share * 100), 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

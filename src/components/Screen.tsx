@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme/sizes';
 import { themedStyles, useTheme } from '../theme/ThemeProvider';
 import { Header } from './Header';
+import { useFocusedFieldInView } from './useFocusedFieldInView';
 
 interface Props {
   /** Without one there is no header. */
@@ -33,17 +34,26 @@ export function Screen({
   const { colours } = useTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const homeBar = isAboveTabs ? 0 : insets.bottom;
+  const keepFieldInView = useFocusedFieldInView();
   const statusBar = {
     height: insets.top,
     backgroundColor: title ? colours.header : colours.background,
   };
   return (
     // The header is inside, so that no offset for it has to be measured.
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      // The keyboard covers the home bar, so the room for that goes under it.
+      keyboardVerticalOffset={-homeBar}
+      style={styles.screen}
+    >
       <View style={statusBar} />
       {title !== undefined && <Header title={title} action={headerAction} />}
       {scroll ? (
         <ScrollView
+          {...keepFieldInView}
           // A keyboard can then scroll a screen that has only text.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -64,7 +74,7 @@ export function Screen({
           {footer}
         </ScrollView>
       ) : null}
-      {!isAboveTabs && <View style={{ height: insets.bottom }} />}
+      <View style={{ height: homeBar }} />
     </KeyboardAvoidingView>
   );
 }

@@ -6,19 +6,32 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { isSecondTap } from '../platform/doubleTap';
 import { PRESSED_OPACITY, TOUCH_TARGET } from '../theme/sizes';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
+  /** For steppers and the like, where quick taps are each meant. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of all that can be tapped: thumb-sized, and dimmed while pressed. */
-export function Touchable({ style, onPress, ...rest }: Props): ReactElement {
+export function Touchable({
+  style,
+  onPress,
+  repeats,
+  ...rest
+}: Props): ReactElement {
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
+      onPress={event => {
+        // It would land on whatever the first tap had just put under the finger.
+        if (!isSecondTap(event) || repeats) {
+          onPress();
+        }
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -94,6 +94,9 @@ export async function countRecords(
   return counts;
 }
 
+/** Not '', which iOS may bind as NULL. */
+const BEFORE_ANY_ID = ' ';
+
 /** Dated records come oldest first, and the others all in one page. */
 export async function readPages<Kind extends RecordKind>(
   records: Records,
@@ -115,7 +118,7 @@ export async function readPages<Kind extends RecordKind>(
       records,
       `WHERE ${column} BETWEEN ?1 AND ?2 AND NOT (${column} = ?1 AND id <= ?3)
       ORDER BY ${column}, id LIMIT ${PAGE_ROWS}`,
-      [last ? positionOf(last) : lowest, highest, last?.id ?? ''],
+      [last ? positionOf(last) : lowest, highest, last?.id ?? BEFORE_ANY_ID],
     );
     await take(page);
     last = page[PAGE_ROWS - 1];

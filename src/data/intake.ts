@@ -69,6 +69,3 @@ export function entriesOn(records: Records, day: Day): Promise<IntakeEntry[]> {
     [startOf(day), endOf(day)],
   );
 }
-
-export const saveIntakeEntry = intakeEntries.save;
-export const removeIntakeEntry = intakeEntries.remove;

@@ -52,5 +52,3 @@ export async function saveMeasurement(
     },
   ]);
 }
-
-export const removeMeasurement = measurements.remove;

@@ -43,5 +43,3 @@ export async function saveFood(
   }
   await savedFoods.save(records, food);
 }
-
-export const removeFood = savedFoods.remove;

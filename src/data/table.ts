@@ -16,6 +16,7 @@ export interface Table<Shape> {
     clause: string,
     params?: readonly (string | number)[],
   ): Promise<Shape[]>;
+  find(records: Records, id: string): Promise<Shape | null>;
   /**
    * Adds or overwrites a row, and replaces any other that shares a unique
    * value with it. `alongside` runs in the same transaction.
@@ -37,7 +38,7 @@ export function defineTable<Shape extends Entity<Shape>>(
   const list = fields.join(', ');
   const placeholders = fields.map(() => '?').join(', ');
 
-  return {
+  const table: Table<Shape> = {
     select: async (records, clause, params) => {
       const rows = await records.select<Record<string, Stored>>(
         `SELECT ${list} FROM ${name} ${clause}`,
@@ -48,6 +49,8 @@ export function defineTable<Shape extends Entity<Shape>>(
       }
       return rows as Shape[];
     },
+    find: async (records, id) =>
+      (await table.select(records, 'WHERE id = ?', [id]))[0] ?? null,
     save: (records, entity, alongside = []) =>
       records.write([
         {
@@ -65,6 +68,7 @@ export function defineTable<Shape extends Entity<Shape>>(
         { sql: `DELETE FROM ${name} WHERE id = ?`, params: [id] },
       ]),
   };
+  return table;
 }
 
 /** Grows with every record saved, so deletion can tell if any are newer. */

@@ -62,7 +62,6 @@ export function eachDayOf({ from, to }: DayRange): Day[] {
 }
 
 const dayPatterns = {
-  short: 'MMM d',
   medium: 'MMM d, yyyy',
   long: 'MMMM d, yyyy',
   withWeekday: 'EEE, MMM d, yyyy',

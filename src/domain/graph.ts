@@ -1,7 +1,13 @@
 import { daysBetween, shiftDay, type Day, type DayRange } from './days';
 
-export const periodDays = { '7d': 7, '30d': 30, '90d': 90 } as const;
+const periodDays = { '7d': 7, '30d': 30, '90d': 90 } as const;
 export type Period = keyof typeof periodDays;
+
+export const periodNames: Record<Period, string> = {
+  '7d': '7d',
+  '30d': '30d',
+  '90d': '90d',
+};
 
 /** Today and the days before it: 7d is today and six more. */
 export function rangeOf(period: Period, today: Day): DayRange {
@@ -18,7 +24,7 @@ export function nearestIndex(positions: number[], target: number): number {
   return distances.indexOf(Math.min(...distances));
 }
 
-export const AXIS_SECTIONS = 4;
+const AXIS_SECTIONS = 4;
 
 export interface Axis {
   min: number;

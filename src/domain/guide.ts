@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { clockTimeOf, dayOf, formatDay } from './days';
 import type { GuideItem, GuideKind } from './entities';
 
@@ -15,8 +16,6 @@ export const leadNames: Record<string, string> = {
   1440: '1 day',
 };
 
-const MINUTE_MS = 60_000;
-
 export function statusOf(
   { done, at }: Pick<GuideItem, 'done' | 'at'>,
   now: number,
@@ -31,7 +30,7 @@ export function reminderTimeOf({
   at,
   leadMinutes,
 }: Pick<GuideItem, 'at' | 'leadMinutes'>): number {
-  return at - leadMinutes * MINUTE_MS;
+  return at - leadMinutes * millisecondsInMinute;
 }
 
 /** It shows on a locked screen, so it names no health detail. */

@@ -1,15 +1,17 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 import { dayOf, type Day } from '../domain/days';
 import { onResume } from '../platform/onResume';
-
-const MINUTE_MS = 60_000;
 
 /** Timers stop while the app is in the background, so a resume counts too. */
 function onEachMinute(listener: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const tick = (): void => {
     clearTimeout(timer);
-    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+    timer = setTimeout(
+      tick,
+      millisecondsInMinute - (Date.now() % millisecondsInMinute),
+    );
     listener();
   };
   tick();
@@ -28,6 +30,6 @@ export function useToday(): Day {
 export function useMinute(): number {
   return useSyncExternalStore(
     onEachMinute,
-    () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS,
+    () => Math.floor(Date.now() / millisecondsInMinute) * millisecondsInMinute,
   );
 }

@@ -5,7 +5,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import House from 'lucide-react-native/icons/house';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, type Glyph } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -20,6 +20,9 @@ const glyphs: Record<keyof TabParams, Glyph> = {
   Resources: BookOpen,
   More: Ellipsis,
 };
+
+// iOS has no trait for a tab, and would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({
   state,
@@ -39,7 +42,7 @@ export function TabBar({
           return (
             <Touchable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}

@@ -2,6 +2,7 @@ import {
   getPathFromState,
   type LinkingOptions,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type { StackParams } from './routes';
 
 const prefixes = ['bariatrictracker://'];
@@ -13,8 +14,16 @@ export const noLinks: LinkingOptions<StackParams> = {
   getPathFromState: () => '/',
 };
 
+let launchLinkIsSpent = false;
+
 export const links: LinkingOptions<StackParams> = {
   prefixes,
+  // Each sign-in mounts the navigator anew, which would follow the link again.
+  getInitialURL: async () => {
+    const link = launchLinkIsSpent ? null : await Linking.getInitialURL();
+    launchLinkIsSpent = true;
+    return link;
+  },
   config: {
     initialRouteName: 'Tabs',
     screens: {
@@ -30,7 +39,7 @@ export const links: LinkingOptions<StackParams> = {
       Settings: 'settings',
     },
   },
-  // Routes carry whole records, which must stay out of the address bar: a
+  // Routes carry days, foods and barcodes, which must stay out of the address bar: a
   // browser keeps that in its history and sends it to the server on a reload.
   getPathFromState: (state, config) =>
     getPathFromState(state, config).split('?')[0],

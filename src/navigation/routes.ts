@@ -2,14 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Barcode } from '../domain/barcodes';
 import type { Day } from '../domain/days';
-import type {
-  GuideItem,
-  IntakeEntry,
-  IntakeType,
-  Measurement,
-  SavedFood,
-} from '../domain/entities';
-import type { ProfileRow, ProfileSectionName } from '../domain/profile';
+import type { IntakeType, SavedFood } from '../domain/entities';
+import type { ProfileSectionName } from '../domain/profile';
 
 export type TabParams = {
   Home: undefined;
@@ -32,11 +26,11 @@ export type StackParams = {
   Onboarding: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  MeasurementForm: { stored: Measurement } | undefined;
+  MeasurementForm: { id: string } | undefined;
   IntakeForm: {
     type: IntakeType;
     day?: Day;
-    stored?: IntakeEntry;
+    id?: string;
     /** Handed back by the scanner or the list of saved foods. */
     food?: SavedFood;
   };
@@ -44,13 +38,13 @@ export type StackParams = {
   Scanner: undefined;
   SavedFoods: { picking: boolean };
   /** With a barcode, it came from the scanner and returns to the Intake form. */
-  SavedFoodForm: { stored?: SavedFood; barcode?: Barcode };
+  SavedFoodForm: { id?: string; barcode?: Barcode };
   Goals: undefined;
-  GuideItemForm: { stored: GuideItem } | undefined;
+  GuideItemForm: { id: string } | undefined;
   Timers: undefined;
   Profile: undefined;
   ProfileList: { section: ProfileSectionName };
-  ProfileForm: { section: ProfileSectionName; stored?: ProfileRow };
+  ProfileForm: { section: ProfileSectionName; id?: string };
   Category: { category: string };
   Article: { id: string };
   ProgramMap: undefined;

@@ -1,5 +1,5 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { MomentPickerProps } from './momentPickerProps';
 
 // The browser's own input lies unseen over the control and takes its taps.
@@ -13,6 +13,15 @@ const overlay: CSSProperties = {
   cursor: 'pointer',
 };
 
+// Typing needs the input's own segments in view.
+const shown: CSSProperties = {
+  ...overlay,
+  opacity: 1,
+  font: 'inherit',
+  padding: '0 0.75rem',
+  borderRadius: 'inherit',
+};
+
 export function MomentPicker({
   mode,
   label,
@@ -22,25 +31,21 @@ export function MomentPicker({
   style,
   children,
 }: MomentPickerProps): ReactElement {
-  const [focused, setFocused] = useState(false);
+  const [typing, setTyping] = useState(false);
   return (
-    <View style={[style, focused && styles.focused]}>
+    <View style={style}>
       {children}
       <input
         type={mode}
         aria-label={label}
         value={value}
         max={latest ?? (mode === 'date' ? '9999-12-31' : undefined)}
-        style={overlay}
+        style={typing ? shown : overlay}
         onClick={event => event.currentTarget.showPicker()}
         onChange={event => onChange(event.currentTarget.value)}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onKeyUp={() => setTyping(true)}
+        onBlur={() => setTyping(false)}
       />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  focused: { outlineWidth: 2, outlineStyle: 'solid' },
-});

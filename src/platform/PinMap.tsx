@@ -69,7 +69,8 @@ export function PinMap<Pin extends Place>({
       rotateEnabled={false}
       pitchEnabled={false}
       onDidFinishLoadingMap={() => setLoaded(true)}
-      onMapLoadingError={onFailure}
+      // It also fires for a single tile, long after the map has loaded.
+      onMapLoadingError={loaded ? undefined : onFailure}
     >
       <Camera
         defaultSettings={{

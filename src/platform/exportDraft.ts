@@ -10,9 +10,25 @@ export interface ExportDraft {
   discard(): Promise<void>;
 }
 
-/** A draft rejects with this once export files were removed under it. */
 export class ExportStopped extends ExplainedError {
   constructor() {
     super('The export was stopped.');
   }
+}
+
+let removals = 0;
+
+/** Called when export files are removed, so that no draft writes more. */
+export function stopEveryDraft(): void {
+  removals += 1;
+}
+
+/** Gives a draft's check, which throws once `stopEveryDraft` has been called. */
+export function watchForStop(): () => void {
+  const removalsAtStart = removals;
+  return () => {
+    if (removals !== removalsAtStart) {
+      throw new ExportStopped();
+    }
+  };
 }

@@ -2,7 +2,7 @@ import RNFS from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 import { createSerialQueue } from '../domain/serialQueue';
-import { ExportStopped, type ExportDraft } from './exportDraft';
+import { stopEveryDraft, watchForStop, type ExportDraft } from './exportDraft';
 import { randomId } from './randomId';
 
 export const handOverHints = {
@@ -20,7 +20,6 @@ const PDF_PAGE = { padding: 36, bgColor: '#FFFFFF' };
 const onDisk = createSerialQueue();
 // The library converts one at a time. Removal never waits for this slow queue.
 const inConverter = createSerialQueue();
-let removals = 0;
 
 async function remove(folder: string, rawPdfPrefix: string): Promise<void> {
   if (await RNFS.exists(folder)) {
@@ -37,7 +36,7 @@ async function remove(folder: string, rawPdfPrefix: string): Promise<void> {
 
 /** Also stops every export under way. Succeeds when there is nothing to do. */
 export function removeExportFiles(): Promise<void> {
-  removals += 1;
+  stopEveryDraft();
   return onDisk(() => remove(EXPORTS_FOLDER, RAW_PDF_PREFIX));
 }
 
@@ -47,13 +46,8 @@ export function startExportDraft(): ExportDraft {
   const folder = `${EXPORTS_FOLDER}/${id}`;
   const rawPdfName = RAW_PDF_PREFIX + id;
   const paths = new Set<string>();
-  const removalsAtStart = removals;
+  const requireCurrent = watchForStop();
 
-  const requireCurrent = (): void => {
-    if (removals !== removalsAtStart) {
-      throw new ExportStopped();
-    }
-  };
   const put = (
     fileName: string,
     write: (path: string) => Promise<void>,

@@ -1,4 +1,4 @@
-import { ExportStopped, type ExportDraft } from './exportDraft';
+import { stopEveryDraft, watchForStop, type ExportDraft } from './exportDraft';
 
 export const handOverHints = {
   csv: 'In a browser, each kind of record is a download. Allow several downloads if you are asked.',
@@ -7,7 +7,6 @@ export const handOverHints = {
 
 /** What frees each download and print frame that the page still holds. */
 const releases: (() => void)[] = [];
-let removals = 0;
 
 function releaseAll(): void {
   releases.splice(0).forEach(release => release());
@@ -15,7 +14,7 @@ function releaseAll(): void {
 
 /** Also stops every export under way. Saved downloads are out of its reach. */
 export async function removeExportFiles(): Promise<void> {
-  removals += 1;
+  stopEveryDraft();
   releaseAll();
 }
 
@@ -50,13 +49,7 @@ function print(html: string): Promise<void> {
 export function startExportDraft(): ExportDraft {
   const files = new Map<string, string[]>();
   const reports: string[] = [];
-  const removalsAtStart = removals;
-
-  const requireCurrent = (): void => {
-    if (removals !== removalsAtStart) {
-      throw new ExportStopped();
-    }
-  };
+  const requireCurrent = watchForStop();
 
   return {
     append: async (fileName, text) => {

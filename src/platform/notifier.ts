@@ -1,6 +1,7 @@
 import notifee, {
   AlarmType,
   AndroidImportance,
+  AndroidNotificationSetting,
   AuthorizationStatus,
   TriggerType,
   type NotificationSettings,
@@ -29,6 +30,16 @@ export const notifier: Notifier = {
     permissionOf(await notifee.requestPermission({ badge: false })),
 
   permission: async () => permissionOf(await notifee.getNotificationSettings()),
+
+  caveat: async () =>
+    (await notifee.getNotificationSettings()).android.alarm ===
+    AndroidNotificationSetting.DISABLED
+      ? {
+          message:
+            'Android may hold alerts back by up to an hour, until you allow Alarms and reminders for this app.',
+          mend: () => notifee.openAlarmPermissionSettings(),
+        }
+      : null,
 
   schedule: async (id, title, fireAt) => {
     const channelId = await notifee.createChannel(CHANNEL);
@@ -61,8 +72,6 @@ export const notifier: Notifier = {
 
   cancelAll: () => notifee.cancelAllNotifications(),
 };
-
-export const alertsCaveat: string | null = null;
 
 // Without a handler, the library warns at each alert that fires in the background.
 notifee.onBackgroundEvent(async () => {});

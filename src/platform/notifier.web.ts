@@ -33,10 +33,12 @@ const api = (): typeof Notification | undefined => window.Notification;
 const permissionOf = (answer?: NotificationPermission): AlertPermission =>
   answer === 'granted' ? 'granted' : 'denied';
 
-/** Alerts fire only while the app's tab is open. */
 export const notifier: Notifier = {
   requestPermission: async () => permissionOf(await api()?.requestPermission()),
   permission: async () => permissionOf(api()?.permission),
+  caveat: async () => ({
+    message: 'In a browser, alerts fire only while this tab is open.',
+  }),
   schedule: async (id, title, fireAt) => {
     await cancel(id);
     fireWhenDue({ id, title, fireAt });
@@ -47,6 +49,3 @@ export const notifier: Notifier = {
     await Promise.all([...waiting.keys()].map(cancel));
   },
 };
-
-export const alertsCaveat: string | null =
-  'In a browser, alerts fire only while this tab is open.';

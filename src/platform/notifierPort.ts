@@ -6,12 +6,20 @@ export interface ScheduledAlert {
   fireAt: number;
 }
 
+/** Why alerts may not come as the user expects. */
+export interface AlertCaveat {
+  message: string;
+  /** Opens the system setting that removes the cause. */
+  mend?(): Promise<void>;
+}
+
 /** Local alerts. Nothing here involves a server or a push service. */
 export interface Notifier {
   /** May show the system's question, so only a user's own tap may call it. */
   requestPermission(): Promise<AlertPermission>;
   /** Never asks. Not having been asked yet counts as denied. */
   permission(): Promise<AlertPermission>;
+  caveat(): Promise<AlertCaveat | null>;
   /** Replaces any alert with this id. */
   schedule(id: string, title: string, fireAt: number): Promise<void>;
   cancel(id: string): Promise<void>;

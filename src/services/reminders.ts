@@ -7,7 +7,7 @@ import { createSerialQueue } from '../domain/serialQueue';
 import type { Notifier, ScheduledAlert } from '../platform/notifierPort';
 
 /** iOS holds 64 alerts for an app. The rest are added as these fire. */
-export const MOST_REMINDERS = 50;
+const MOST_REMINDERS = 50;
 
 const ID_PREFIX = 'guide-';
 
@@ -59,9 +59,12 @@ async function reconcile(
       await notifier.cancel(alert.id);
     }
   }
+  // The list can't be trusted after time away: it doesn't show that Android has
+  // dropped a stopped app's alarms, or that iOS moved them with the time zone.
+  const inPlace = changedItemId === undefined ? [] : scheduled;
   for (const alert of wanted) {
     // The phone refuses a time that has passed while we were getting here.
-    if (!isIn(scheduled, alert) && alert.fireAt > Date.now()) {
+    if (!isIn(inPlace, alert) && alert.fireAt > Date.now()) {
       await notifier.schedule(alert.id, alert.title, alert.fireAt);
     }
   }

@@ -5,10 +5,10 @@ import {
   MINUTE,
   signedIn,
   tomorrowAt,
-  useStillClock,
+  stopTheClock,
 } from './signedIn';
 
-useStillClock();
+stopTheClock();
 beforeEach(notifications.reset);
 
 test('acceptance 7: an item for tomorrow schedules one alert with the phone, and deleting it removes that', async () => {
@@ -46,11 +46,26 @@ test('an alert that the phone is late with survives a resume, but not its item',
   expect(notifications.scheduled()).toEqual([]);
 });
 
-test('on Android an alert has a channel, an icon and an alarm that fires while idle', async () => {
+test('a resume sets every alert again, since the phone may have dropped or moved them', async () => {
+  const { save, account } = await signedIn(notifier);
+  await notifier.requestPermission();
+  await save(guideItem());
+  const [before] = notifications.scheduled();
+  await save(guideItem({ id: 'other' }));
+  expect(notifications.scheduled()[0]).toBe(before);
+  await account.resume();
+  expect(notifications.scheduled()[0]).not.toBe(before);
+  expect(notifications.scheduled()[0]).toEqual(before);
+  expect(await notifier.caveat()).toBeNull();
+});
+
+test('on Android an alert has a channel, an icon and an exact alarm, or a caveat that leads to its setting', async () => {
   const native = {
     addListener: jest.fn(),
     removeListeners: jest.fn(),
     getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
+    getNotificationSettings: async () => ({ android: { alarm: 0 } }),
+    openAlarmPermissionSettings: jest.fn(),
     createChannel: jest.fn(async () => {}),
     createTriggerNotification: jest.fn(async () => {}),
   };
@@ -60,13 +75,12 @@ test('on Android an alert has a channel, an icon and an alarm that fires while i
     jest
       .spyOn(reactNative.TurboModuleRegistry, 'getEnforcing')
       .mockReturnValue(native);
-    await require('../../../src/platform/notifier').notifier.schedule(
-      'one',
-      'Test at 10:00',
-      tomorrowAt('09:00'),
-    );
+    const onAndroid = require('../../../src/platform/notifier').notifier;
+    await onAndroid.schedule('one', 'Test at 10:00', tomorrowAt('09:00'));
+    await (await onAndroid.caveat()).mend();
   });
   jest.restoreAllMocks();
+  expect(native.openAlarmPermissionSettings).toHaveBeenCalled();
   expect(native.createChannel).toHaveBeenCalledWith(
     expect.objectContaining({ id: 'reminders' }),
   );

@@ -12,10 +12,10 @@ import {
   NOW,
   signedIn,
   tomorrowAt,
-  useStillClock,
+  stopTheClock,
 } from './signedIn';
 
-useStillClock();
+stopTheClock();
 
 async function start() {
   const notifier = new MapNotifier();

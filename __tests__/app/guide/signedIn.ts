@@ -16,7 +16,7 @@ export const MINUTE = 60_000;
 export const NOW = instantOf('2027-03-01', '12:00');
 export const tomorrowAt = (time: string) => instantOf('2027-03-02', time);
 
-export function useStillClock() {
+export function stopTheClock() {
   beforeEach(() =>
     jest.useFakeTimers({ now: NOW, doNotFake: ['setImmediate', 'nextTick'] }),
   );

@@ -1,9 +1,9 @@
 import { formatCountdown, secondsLeft } from '../../../src/domain/timers';
 import { createTimers } from '../../../src/services/timers';
 import { MapNotifier } from '../../support/mapNotifier';
-import { MINUTE, NOW, useStillClock } from './signedIn';
+import { MINUTE, NOW, stopTheClock } from './signedIn';
 
-useStillClock();
+stopTheClock();
 
 function start() {
   const notifier = new MapNotifier();

@@ -114,6 +114,13 @@ it('with no network, lists the programs, and tries again when asked', async () =
   expect(screen.queryByText(/didn't load/)).toBeNull();
 });
 
+it('keeps a loaded map when one tile fails', async () => {
+  await open();
+  fireEvent(map(), 'didFinishLoadingMap');
+  fireEvent(map(), 'mapLoadingError');
+  expect(screen.getAllByTestId('map pin')).toHaveLength(6);
+});
+
 it('lists the programs when Mapbox fails to start', async () => {
   jest.spyOn(library, 'setAccessToken').mockRejectedValueOnce(new Error('no'));
   await open();

@@ -8,7 +8,7 @@ import type { Records } from '../../../src/data/records';
 import {
   allSavedFoods,
   foodWithBarcode,
-  removeFood,
+  savedFoods,
   saveFood,
 } from '../../../src/data/savedFoods';
 import { barcodeReadings } from '../../../src/domain/barcodes';
@@ -122,7 +122,7 @@ describe('saved foods', () => {
     expect(logged).toHaveLength(1);
     await saveFood(records, { ...food('Yogurt'), name: 'Skyr', proteinG: 20 });
     expect(await entriesOn(records, '2025-03-05')).toEqual(logged);
-    await removeFood(records, 'Yogurt');
+    await savedFoods.remove(records, 'Yogurt');
     expect(await entriesOn(records, '2025-03-05')).toEqual(logged);
   });
 

@@ -9,10 +9,11 @@ import {
 } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { CheckedForm } from '../../hooks/useCheckedForm';
+import { useClosingWarning } from '../../hooks/useClosingWarning';
 import { IconButton } from '../Button';
-import { useDialog } from '../Dialog';
 import { Screen } from '../Screen';
 import { useConfirmedDelete, type Deletion } from '../useConfirmedDelete';
+import { useConfirmedDiscard } from '../useConfirmedDiscard';
 import { SubmitButton } from './SubmitButton';
 
 interface Props<Input extends FieldValues> {
@@ -36,19 +37,14 @@ export function FormScreen<Input extends FieldValues>({
   children,
 }: Props<Input>): ReactElement {
   const navigation = useNavigation();
-  const ask = useDialog();
+  const confirmDiscard = useConfirmedDiscard();
   const confirmDelete = useConfirmedDelete();
   const [deleted, setDeleted] = useState(false);
   const over = form.finished || deleted;
 
+  useClosingWarning(form.changed && !over);
   usePreventRemove(form.changed && !over, async ({ data }) => {
-    const choice = await ask({
-      title: 'Discard your changes?',
-      message: 'What you entered here has not been saved.',
-      choices: { Discard: 'destructive' },
-      dismissLabel: 'Keep editing',
-    });
-    if (choice !== null) {
+    if (await confirmDiscard()) {
       navigation.dispatch(data.action);
     }
   });

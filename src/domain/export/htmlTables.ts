@@ -12,6 +12,9 @@ export interface Column<Row> {
 /** Two such blocks of one-line rows fit on a page. */
 const MOST_BLOCK_ROWS = 56;
 
+/** A row with more characters may cross pages, or it would leave one half empty. */
+const LONG_ROW = 800;
+
 function element(tag: string, text: string | null, style?: string): string {
   const opening = style ? `${tag} class="${style}"` : tag;
   return `<${opening}>${escapeHtml(text ?? '')}</${tag}>`;
@@ -22,7 +25,8 @@ export function htmlRows<Row>(columns: Column<Row>[], rows: Row[]): string[] {
     const cells = columns.map(({ cell, style }) =>
       element('td', cell(row), style),
     );
-    return `<tr>${cells.join('')}</tr>`;
+    const html = cells.join('');
+    return `<tr${html.length > LONG_ROW ? ' class="long"' : ''}>${html}</tr>`;
   });
 }
 

@@ -1,3 +1,4 @@
+import { displayName } from '../../../app.json';
 import { dayOf, formatDay, type DayRange } from '../days';
 import { DISCLAIMER } from '../disclaimer';
 import type {
@@ -58,7 +59,7 @@ function page(
 <body>
 <h1>Health report</h1>
 <p class="period">${period}</p>
-<p>Self-recorded in Bariatric Health Tracker, and exported on ${formatDay(dayOf(now), 'long')}.</p>
+<p>Self-recorded in ${displayName}, and exported on ${formatDay(dayOf(now), 'long')}.</p>
 <p>${DISCLAIMER}</p>
 ${sections.join('')}
 </body>

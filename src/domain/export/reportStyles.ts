@@ -24,13 +24,13 @@ p { margin: 0 0 4pt; color: ${ink.muted}; break-after: avoid; }
 .period { font-size: 12pt; line-height: 16pt; color: ${ink.text}; }
 
 table { width: 100%; border-collapse: collapse; }
-tr, svg, .tiles, .block { break-inside: avoid; }
+tr:not(.long), svg, .tiles, .block { break-inside: avoid; }
 th, td { padding: 2pt 8pt 2pt 0; text-align: left; vertical-align: top; }
 th { border-bottom: 1pt solid ${ink.muted}; vertical-align: bottom; }
 td { border-bottom: 0.5pt solid ${ink.rule}; white-space: pre-wrap; overflow-wrap: anywhere; }
 td:not([class]) { min-width: 60pt; }
 td.short, td.figure { white-space: nowrap; }
-td.short { width: 1%; }
+td.short { width: 1%; min-width: 56pt; }
 .figure { padding: 2pt 0 2pt 4pt; text-align: right; font-variant-numeric: tabular-nums; }
 
 .block, .tiles { display: flex; margin-bottom: 8pt; }

@@ -4,7 +4,7 @@ import { readNumber } from '../numbers';
 
 // Each rule takes a field as typed and gives the value to store.
 
-export const NAME_LIMIT = 200;
+const NAME_LIMIT = 200;
 export const NOTE_LIMIT = 5000;
 const EARLIEST_DAY = '1900-01-01';
 

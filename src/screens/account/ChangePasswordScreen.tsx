@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { NEW_PASSWORD_HINT } from '../../../contract/credentials';
 import { useDialog } from '../../components/Dialog';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -6,7 +7,6 @@ import { passwordChangeRule } from '../../domain/forms/account';
 import { useAccount } from '../../hooks/useAccount';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { NEW_PASSWORD_HINT } from './CredentialsCard';
 
 export function ChangePasswordScreen({
   navigation,

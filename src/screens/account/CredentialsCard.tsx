@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { PASSWORD_MIN_LENGTH } from '../../../contract/credentials';
+import { NEW_PASSWORD_HINT } from '../../../contract/credentials';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SubmitButton } from '../../components/form/SubmitButton';
@@ -11,8 +11,6 @@ import { Text } from '../../components/Text';
 import { signInRule, signUpRule } from '../../domain/forms/account';
 import { useAccount } from '../../hooks/useAccount';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-
-export const NEW_PASSWORD_HINT = `At least ${PASSWORD_MIN_LENGTH} characters. A few unrelated words work well.`;
 
 /** One form for both jobs, so that switching keeps what was typed. */
 export function CredentialsCard(): ReactElement {

@@ -9,14 +9,14 @@ import type { Records } from '../../data/records';
 import { bmiOf } from '../../domain/bmi';
 import type { DayRange } from '../../domain/days';
 import type { Measurement, UnitSystem } from '../../domain/entities';
-import { rangeOf } from '../../domain/graph';
+import { periodNames, rangeOf } from '../../domain/graph';
 import { formatTenths } from '../../domain/numbers';
 import { fromKg, weightUnit } from '../../domain/units';
 import { useToday } from '../../hooks/useClock';
 import { useQuery } from '../../hooks/useQuery';
 import { useSettings } from '../../hooks/useSession';
 
-const periods = { '7d': '7d', '30d': '30d', '90d': '90d', all: 'All' } as const;
+const periods = { ...periodNames, all: 'All' } as const;
 
 /** Points and range travel together, so old points never meet a new range. */
 async function readGraph(

@@ -24,7 +24,7 @@ export function MeasurementCard({
   const { date, weightKg, heightCm, note } = measurement;
   return (
     <SwipeCard
-      onPress={() => navigate('MeasurementForm', { stored: measurement })}
+      onPress={() => navigate('MeasurementForm', { id: measurement.id })}
       deletion={measurementDeletion(useRecords(), measurement)}
     >
       <Row spread>

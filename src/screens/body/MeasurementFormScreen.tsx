@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useDialog } from '../../components/Dialog';
+import { EditedRecord } from '../../components/form/EditedRecord';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MomentField } from '../../components/form/MomentField';
 import { TextField } from '../../components/form/TextField';
 import {
   latestHeight,
   measurementOn,
+  measurements,
   saveMeasurement,
 } from '../../data/measurements';
 import { formatDay } from '../../domain/days';
@@ -37,10 +39,7 @@ function heightHint(
     : `Optional. Left blank, ${formatHeight(known, units)} is used.`;
 }
 
-export function MeasurementFormScreen({
-  route,
-}: ScreenProps<'MeasurementForm'>): ReactElement {
-  const stored = route.params?.stored;
+function MeasurementForm({ stored }: { stored?: Measurement }): ReactElement {
   const records = useRecords();
   const { units } = useSettings();
   const ask = useDialog();
@@ -108,5 +107,15 @@ export function MeasurementFormScreen({
         placeholder="Optional"
       />
     </FormScreen>
+  );
+}
+
+export function MeasurementFormScreen({
+  route,
+}: ScreenProps<'MeasurementForm'>): ReactElement {
+  return (
+    <EditedRecord from={measurements} id={route.params?.id}>
+      {stored => <MeasurementForm stored={stored} />}
+    </EditedRecord>
   );
 }

@@ -1,5 +1,5 @@
 import type { Deletion } from '../../components/useConfirmedDelete';
-import { removeMeasurement } from '../../data/measurements';
+import { measurements } from '../../data/measurements';
 import type { Records } from '../../data/records';
 import { formatDay } from '../../domain/days';
 import type { Measurement } from '../../domain/entities';
@@ -10,6 +10,6 @@ export function measurementDeletion(
 ): Deletion {
   return {
     what: `the weight of ${formatDay(date)}`,
-    remove: () => removeMeasurement(records, id),
+    remove: () => measurements.remove(records, id),
   };
 }

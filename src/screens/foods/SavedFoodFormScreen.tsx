@@ -1,8 +1,9 @@
 import { useRef, type ReactElement } from 'react';
+import { EditedRecord } from '../../components/form/EditedRecord';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { Notice } from '../../components/Notice';
-import { removeFood, saveFood } from '../../data/savedFoods';
+import { savedFoods, saveFood } from '../../data/savedFoods';
 import type { SavedFood } from '../../domain/entities';
 import { savedFoodInputOf, savedFoodRule } from '../../domain/forms/savedFood';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
@@ -12,11 +13,12 @@ import type { ScreenProps } from '../../navigation/routes';
 import { NutritionFields } from '../intake/NutritionFields';
 import { returnToIntakeForm } from './returnToIntakeForm';
 
-export function SavedFoodFormScreen({
+function SavedFoodForm({
   navigation,
   route,
-}: ScreenProps<'SavedFoodForm'>): ReactElement {
-  const { stored, barcode: scanned } = route.params;
+  stored,
+}: ScreenProps<'SavedFoodForm'> & { stored?: SavedFood }): ReactElement {
+  const scanned = route.params.barcode;
   const barcode = scanned ?? stored?.barcode ?? null;
   const records = useRecords();
   const id = useRecordId(stored);
@@ -36,7 +38,10 @@ export function SavedFoodFormScreen({
       title={stored ? 'Edit saved food' : 'New saved food'}
       form={form}
       deletion={
-        stored && { what: stored.name, remove: () => removeFood(records, id) }
+        stored && {
+          what: stored.name,
+          remove: () => savedFoods.remove(records, id),
+        }
       }
       onSaved={() =>
         scanned && saved.current
@@ -67,5 +72,15 @@ export function SavedFoodFormScreen({
       />
       <NutritionFields control={control} />
     </FormScreen>
+  );
+}
+
+export function SavedFoodFormScreen(
+  props: ScreenProps<'SavedFoodForm'>,
+): ReactElement {
+  return (
+    <EditedRecord from={savedFoods} id={props.route.params.id}>
+      {stored => <SavedFoodForm {...props} stored={stored} />}
+    </EditedRecord>
   );
 }

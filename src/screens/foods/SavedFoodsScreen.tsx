@@ -30,7 +30,7 @@ export function SavedFoodsScreen({
   const open = (food: SavedFood): void =>
     picking
       ? returnToIntakeForm(navigation, food)
-      : navigation.navigate('SavedFoodForm', { stored: food });
+      : navigation.navigate('SavedFoodForm', { id: food.id });
 
   return (
     <Screen

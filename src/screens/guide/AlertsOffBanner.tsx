@@ -6,7 +6,7 @@ export function AlertsOffBanner(): ReactElement {
   return (
     <Notice
       kind="warning"
-      message="Notifications are turned off for this app, so it can't remind you. You can allow them in your phone's settings."
+      message="Notifications are turned off for this app, so it can't remind you. You can allow them in your device's settings."
     >
       <SystemSettingsButton />
     </Notice>

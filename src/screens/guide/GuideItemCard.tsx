@@ -34,7 +34,7 @@ export function GuideItemCard({ item, now, withDate }: Props): ReactElement {
   const { label, tone } = badges[statusOf(item, now)];
   const time = clockTimeOf(item.at);
   return (
-    <Card onPress={() => navigate('GuideItemForm', { stored: item })}>
+    <Card onPress={() => navigate('GuideItemForm', { id: item.id })}>
       <Row spread>
         <Text variant="heading">{item.title}</Text>
         <Badge tone={tone}>{label}</Badge>

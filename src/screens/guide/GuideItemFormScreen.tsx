@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useDialog } from '../../components/Dialog';
+import { EditedRecord } from '../../components/form/EditedRecord';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MomentField } from '../../components/form/MomentField';
 import { PillsField } from '../../components/form/PillsField';
 import { TextField } from '../../components/form/TextField';
 import { TickField } from '../../components/form/TickField';
 import { Columns } from '../../components/Layout';
+import { guideItems } from '../../data/guide';
+import type { GuideItem } from '../../domain/entities';
 import {
   blankGuideItem,
   guideItemInputOf,
@@ -19,10 +22,7 @@ import { useRecords } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReminderFields } from './ReminderFields';
 
-export function GuideItemFormScreen({
-  route,
-}: ScreenProps<'GuideItemForm'>): ReactElement {
-  const stored = route.params?.stored;
+function GuideItemForm({ stored }: { stored?: GuideItem }): ReactElement {
   const records = useRecords();
   const { reminders } = useServices();
   const ask = useDialog();
@@ -92,5 +92,15 @@ export function GuideItemFormScreen({
         placeholder="Optional"
       />
     </FormScreen>
+  );
+}
+
+export function GuideItemFormScreen({
+  route,
+}: ScreenProps<'GuideItemForm'>): ReactElement {
+  return (
+    <EditedRecord from={guideItems} id={route.params?.id}>
+      {stored => <GuideItemForm stored={stored} />}
+    </EditedRecord>
   );
 }

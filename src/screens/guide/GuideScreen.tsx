@@ -12,7 +12,7 @@ import { guideOverview, itemsToRemindOf } from '../../data/guide';
 import { dayOf, formatDay } from '../../domain/days';
 import type { GuideItem } from '../../domain/entities';
 import { statusOf } from '../../domain/guide';
-import { useAlertPermission } from '../../hooks/useAlertPermission';
+import { useAlertStatus } from '../../hooks/useAlertStatus';
 import { useMinute } from '../../hooks/useClock';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useQuery } from '../../hooks/useQuery';
@@ -51,7 +51,7 @@ export function GuideScreen(): ReactElement {
   const now = useMinute();
   const query = usePagedQuery(guideOverview, now);
   const wantsAlerts = Boolean(useQuery(itemsToRemindOf, 1, now).data?.length);
-  const alertsAreOff = useAlertPermission() === 'denied';
+  const alertsAreOff = useAlertStatus().permission === 'denied';
   return (
     <Screen
       title="Guide"

@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
+import { AlertCaveatNotice } from '../../components/AlertCaveatNotice';
 import { PillsField } from '../../components/form/PillsField';
 import { TickField } from '../../components/form/TickField';
 import { Notice } from '../../components/Notice';
 import { instantOf } from '../../domain/days';
 import type { GuideItemInput } from '../../domain/forms/guideItem';
 import { leadNames, reminderTimeOf } from '../../domain/guide';
+import { useAlertStatus } from '../../hooks/useAlertStatus';
 import type { CheckedForm } from '../../hooks/useCheckedForm';
 import { useMinute } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
-import { alertsCaveat } from '../../platform/notifier';
 import { AlertsOffBanner } from './AlertsOffBanner';
 
 function whyNoReminder(
@@ -32,6 +33,7 @@ export function ReminderFields({
   const { notifier } = useServices();
   const now = useMinute();
   const [refused, setRefused] = useState(false);
+  const { permission } = useAlertStatus();
   const input = form.watch();
 
   // The one place in the app that asks for the permission.
@@ -54,7 +56,7 @@ export function ReminderFields({
         toggle
         onChange={askWhenTurnedOn}
       />
-      {refused && <AlertsOffBanner />}
+      {refused && permission !== 'granted' && <AlertsOffBanner />}
       {input.reminderOn && (
         <>
           <PillsField
@@ -64,7 +66,7 @@ export function ReminderFields({
             options={leadNames}
           />
           <Notice kind="warning" message={whyNoReminder(input, now)} />
-          <Notice message={alertsCaveat} />
+          <AlertCaveatNotice />
         </>
       )}
     </>

@@ -29,9 +29,7 @@ export function IntakeEntryCard({
   const { navigate } = useNavigation();
   return (
     <SwipeCard
-      onPress={() =>
-        navigate('IntakeForm', { type: entry.type, stored: entry })
-      }
+      onPress={() => navigate('IntakeForm', { type: entry.type, id: entry.id })}
       deletion={intakeDeletion(useRecords(), entry)}
     >
       <Row spread>

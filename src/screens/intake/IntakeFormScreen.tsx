@@ -2,14 +2,16 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { EditedRecord } from '../../components/form/EditedRecord';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MomentField } from '../../components/form/MomentField';
 import { PillsField } from '../../components/form/PillsField';
 import { TextField } from '../../components/form/TextField';
 import { Columns } from '../../components/Layout';
-import { saveIntakeEntry } from '../../data/intake';
+import { intakeEntries } from '../../data/intake';
 import { nowOn } from '../../domain/days';
+import type { IntakeEntry } from '../../domain/entities';
 import {
   blankIntakeInput,
   intakeInputOf,
@@ -29,18 +31,19 @@ import { NutritionFields } from './NutritionFields';
 /** Half a cup, a cup and a small bottle. */
 const USUAL_AMOUNTS_ML = ['125', '250', '500'];
 
-export function IntakeFormScreen({
+function IntakeForm({
   navigation,
   route,
-}: ScreenProps<'IntakeForm'>): ReactElement {
-  const { type, day, stored, food } = route.params;
+  stored,
+}: ScreenProps<'IntakeForm'> & { stored?: IntakeEntry }): ReactElement {
+  const { type, day, food } = route.params;
   const records = useRecords();
   const id = useRecordId(stored);
   const [shownAt, setShownAt] = useState(() => stored?.at ?? nowOn(day));
   const form = useCheckedForm({
     rule: intakeRule(shownAt),
     initial: stored ? intakeInputOf(stored) : blankIntakeInput(type, shownAt),
-    onSubmit: entry => saveIntakeEntry(records, { ...entry, id }),
+    onSubmit: entry => intakeEntries.save(records, { ...entry, id }),
   });
   const { control, setValue } = form;
   const chosenType = form.watch('type');
@@ -133,7 +136,7 @@ export function IntakeFormScreen({
           unit="servings"
           kind="decimal"
           placeholder="1"
-          hint={food && `One serving is ${food.servingLabel}.`}
+          hint={food && `The figures below are for ${food.servingLabel}.`}
         />
       )}
       <Columns>
@@ -153,5 +156,15 @@ export function IntakeFormScreen({
       </Columns>
       {chosenType === 'food' && <NutritionFields control={control} />}
     </FormScreen>
+  );
+}
+
+export function IntakeFormScreen(
+  props: ScreenProps<'IntakeForm'>,
+): ReactElement {
+  return (
+    <EditedRecord from={intakeEntries} id={props.route.params.id}>
+      {stored => <IntakeForm {...props} stored={stored} />}
+    </EditedRecord>
   );
 }

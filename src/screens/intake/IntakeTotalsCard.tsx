@@ -3,19 +3,19 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Flame from 'lucide-react-native/icons/flame';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon, type Glyph } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { totalsOn } from '../../data/intake';
 import type { Day } from '../../domain/days';
 import { formatAmount, nutrients, type Nutrient } from '../../domain/nutrients';
 import { useQuery } from '../../hooks/useQuery';
 import { useSettings } from '../../hooks/useSession';
-import { radius, space } from '../../theme/sizes';
-import { themedStyles } from '../../theme/ThemeProvider';
+import { space } from '../../theme/sizes';
 
 const glyphs: Record<Nutrient['key'], Glyph> = {
   waterMl: Droplet,
@@ -24,32 +24,8 @@ const glyphs: Record<Nutrient['key'], Glyph> = {
   carbsG: Wheat,
 };
 
-function GoalBar({
-  label,
-  share,
-}: {
-  label: string;
-  share: number;
-}): ReactElement {
-  const styles = useStyles();
-  const percent = Math.min(Math.round(share * 100), 100);
-  return (
-    <View
-      role="progressbar"
-      aria-label={`${label} goal`}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
-    </View>
-  );
-}
-
 /** A day's totals, each with a bar where a goal is set. */
 export function IntakeTotalsCard({ day }: { day: Day }): ReactElement {
-  const styles = useStyles();
   const goals = useSettings();
   return (
     <Card>
@@ -71,7 +47,10 @@ export function IntakeTotalsCard({ day }: { day: Day }): ReactElement {
                     </Text>
                   </Row>
                   {goal !== null && (
-                    <GoalBar label={label} share={totals[key] / goal} />
+                    <ProgressBar
+                      label={`${label} goal`}
+                      share={totals[key] / goal}
+                    />
                   )}
                 </Stack>
               );
@@ -83,13 +62,6 @@ export function IntakeTotalsCard({ day }: { day: Day }): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const styles = StyleSheet.create({
   rows: { gap: space.gutter, paddingVertical: space.xs },
-  track: {
-    height: space.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colours.border,
-    overflow: 'hidden',
-  },
-  fill: { flex: 1, borderRadius: radius.pill, backgroundColor: colours.stripe },
-}));
+});

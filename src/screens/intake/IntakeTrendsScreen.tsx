@@ -9,16 +9,10 @@ import { dailyTotals } from '../../data/intake';
 import type { Records } from '../../data/records';
 import type { DayRange } from '../../domain/days';
 import type { DailyTotals } from '../../domain/entities';
-import { rangeOf, type Period } from '../../domain/graph';
+import { periodNames, rangeOf, type Period } from '../../domain/graph';
 import { formatAmount, nutrients, type Nutrient } from '../../domain/nutrients';
 import { useToday } from '../../hooks/useClock';
 import { useQuery } from '../../hooks/useQuery';
-
-const periods: Record<Period, string> = {
-  '7d': '7d',
-  '30d': '30d',
-  '90d': '90d',
-};
 
 interface Trend {
   range: DayRange;
@@ -70,7 +64,7 @@ export function IntakeTrendsScreen(): ReactElement {
     <Screen title="Intake trends">
       <Pills
         label="Period"
-        options={periods}
+        options={periodNames}
         value={period}
         onChange={setPeriod}
       />

@@ -1,5 +1,5 @@
 import type { Deletion } from '../../components/useConfirmedDelete';
-import { removeIntakeEntry } from '../../data/intake';
+import { intakeEntries } from '../../data/intake';
 import type { Records } from '../../data/records';
 import { clockTimeOf } from '../../domain/days';
 import type { IntakeEntry } from '../../domain/entities';
@@ -10,6 +10,6 @@ export function intakeDeletion(
 ): Deletion {
   return {
     what: `${name} at ${clockTimeOf(at)}`,
-    remove: () => removeIntakeEntry(records, id),
+    remove: () => intakeEntries.remove(records, id),
   };
 }

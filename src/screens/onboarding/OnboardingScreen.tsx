@@ -5,6 +5,7 @@ import { Columns, SectionTitle } from '../../components/Layout';
 import { Disclaimer, Notice } from '../../components/Notice';
 import { Pills } from '../../components/Pills';
 import { Screen } from '../../components/Screen';
+import { useConfirmedDiscard } from '../../components/useConfirmedDiscard';
 import type { UnitSystem } from '../../domain/entities';
 import { goalsInputOf } from '../../domain/forms/goals';
 import { heightInputOf, heightRule } from '../../domain/forms/height';
@@ -28,11 +29,16 @@ export function OnboardingScreen(): ReactElement {
 
   const finish = (answers?: OnboardingAnswers): Promise<void> =>
     records.saveSettings({ ...answers, onboardedAt: Date.now() });
-  const skip = useAction(() => finish());
   const form = useCheckedForm({
     rule: onboardingRule(units, carriedCm),
     initial: { height: heightInputOf(null), goals: goalsInputOf(settings) },
     onSubmit: finish,
+  });
+  const confirmDiscard = useConfirmedDiscard();
+  const skip = useAction(async () => {
+    if (!form.changed || (await confirmDiscard())) {
+      await finish();
+    }
   });
 
   useWholeFormCheck(form);

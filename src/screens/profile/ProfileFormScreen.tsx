@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { EditedRecord } from '../../components/form/EditedRecord';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MomentField } from '../../components/form/MomentField';
 import { TextField } from '../../components/form/TextField';
@@ -13,6 +14,8 @@ import {
   profileSections,
   titleOfRow,
   type ProfileField,
+  type ProfileRow,
+  type ProfileSectionName,
 } from '../../domain/profile';
 import { useCheckedForm, type FormControl } from '../../hooks/useCheckedForm';
 import { useRecordId } from '../../hooks/useRecordId';
@@ -46,12 +49,15 @@ function ProfileInputField({
   );
 }
 
-export function ProfileFormScreen({
-  route,
-}: ScreenProps<'ProfileForm'>): ReactElement {
-  const { stored } = route.params;
-  const section = profileSections[route.params.section];
-  const table = profileTable(route.params.section);
+function ProfileForm({
+  name,
+  stored,
+}: {
+  name: ProfileSectionName;
+  stored?: ProfileRow;
+}): ReactElement {
+  const section = profileSections[name];
+  const table = profileTable(name);
   const records = useRecords();
   const id = useRecordId(stored);
   const form = useCheckedForm({
@@ -79,5 +85,18 @@ export function ProfileFormScreen({
         />
       ))}
     </FormScreen>
+  );
+}
+
+export function ProfileFormScreen({
+  route,
+}: ScreenProps<'ProfileForm'>): ReactElement {
+  return (
+    <EditedRecord
+      from={profileTable(route.params.section)}
+      id={route.params.id}
+    >
+      {stored => <ProfileForm name={route.params.section} stored={stored} />}
+    </EditedRecord>
   );
 }

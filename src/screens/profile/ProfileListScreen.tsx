@@ -60,8 +60,8 @@ export function ProfileListScreen({
 }: ScreenProps<'ProfileList'>): ReactElement {
   const name = route.params.section;
   const section = profileSections[name];
-  const openForm = (stored?: ProfileRow): void =>
-    navigation.navigate('ProfileForm', { section: name, stored });
+  const openForm = (id?: string): void =>
+    navigation.navigate('ProfileForm', { section: name, id });
   return (
     <Screen
       title={section.title}
@@ -71,7 +71,7 @@ export function ProfileListScreen({
       <List
         query={useQuery(profileRows, name)}
         renderItem={row => (
-          <Card stripe onPress={() => openForm(row)}>
+          <Card stripe onPress={() => openForm(row.id)}>
             <RowDetails section={section} row={row} />
           </Card>
         )}

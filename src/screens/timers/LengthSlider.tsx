@@ -12,23 +12,39 @@ import { useTheme } from '../../theme/ThemeProvider';
 interface Props {
   kind: TimerKind;
   length: number;
+  locked: boolean;
   onChange(length: number): void;
 }
 
 /** The buttons are for keyboards, and for fingers that want an exact figure. */
-export function LengthSlider({ kind, length, onChange }: Props): ReactElement {
+export function LengthSlider({
+  kind,
+  length,
+  locked,
+  onChange,
+}: Props): ReactElement {
   const { colours } = useTheme();
   const { min, max, unit } = timerScales[kind];
+  const label = `Length of the ${kind} timer`;
   return (
     <Row gap="xs">
       <IconButton
         label={`Shorten the ${kind} timer`}
         icon={Minus}
-        disabled={length <= min}
+        disabled={locked || length <= min}
         onPress={() => onChange(length - 1)}
       />
       <Slider
-        aria-label={`Length of the ${kind} timer`}
+        // A phone's slider reads only these two, and a browser's only aria-.
+        accessibilityLabel={label}
+        accessibilityValue={{
+          min,
+          max,
+          now: length,
+          text: `${length} ${unit}`,
+        }}
+        aria-label={label}
+        disabled={locked}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={length}
@@ -38,15 +54,15 @@ export function LengthSlider({ kind, length, onChange }: Props): ReactElement {
         step={1}
         value={length}
         onValueChange={onChange}
-        minimumTrackTintColor={colours.stripe}
+        minimumTrackTintColor={locked ? colours.controlBorder : colours.stripe}
         maximumTrackTintColor={colours.controlBorder}
-        thumbTintColor={colours.figure}
+        thumbTintColor={locked ? colours.controlBorder : colours.figure}
         style={styles.slider}
       />
       <IconButton
         label={`Lengthen the ${kind} timer`}
         icon={Plus}
-        disabled={length >= max}
+        disabled={locked || length >= max}
         onPress={() => onChange(length + 1)}
       />
     </Row>

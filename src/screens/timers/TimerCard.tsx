@@ -20,7 +20,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A big clock, with its slider while it isn't running. */
+/** A big clock, with the slider that sets it. */
 export function TimerCard({
   kind,
   icon,
@@ -49,13 +49,13 @@ export function TimerCard({
       >
         {clock}
       </Text>
-      {!session && (
-        <LengthSlider
-          kind={kind}
-          length={length}
-          onChange={next => timers.setLength(kind, next)}
-        />
-      )}
+      {/* It stays while running, so that no button moves under a finger. */}
+      <LengthSlider
+        kind={kind}
+        length={length}
+        onChange={next => timers.setLength(kind, next)}
+        locked={session !== null}
+      />
       {children}
     </Card>
   );

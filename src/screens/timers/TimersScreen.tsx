@@ -1,17 +1,16 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Vibration } from 'react-native';
+import { AlertCaveatNotice } from '../../components/AlertCaveatNotice';
 import { Button } from '../../components/Button';
-import { Columns } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { useAlertPermission } from '../../hooks/useAlertPermission';
+import { useAlertStatus } from '../../hooks/useAlertStatus';
 import { useServices } from '../../hooks/useServices';
 import { useCountdown, useTimer } from '../../hooks/useTimer';
-import { alertsCaveat } from '../../platform/notifier';
 import { TimerCard } from './TimerCard';
 
 const CHEWED = 'Time is up for this bite';
@@ -44,14 +43,25 @@ function ChewTimer(): ReactElement {
   const { session } = useTimer('chew');
   const isChewed = useCountdown(session, seconds => seconds === 0);
   useAnnouncement(isChewed ? CHEWED : null);
+  const wasChewed = useRef(isChewed);
   useEffect(() => {
-    if (isChewed) {
+    if (isChewed && !wasChewed.current) {
       Vibration.vibrate();
     }
+    wasChewed.current = isChewed;
   }, [isChewed]);
 
   return (
     <TimerCard kind="chew" icon={Utensils} title="Chewing">
+      <Button label="Take a bite" onPress={() => timers.start('chew')} />
+      {session && (
+        <Button
+          variant="destructive"
+          label="Stop"
+          spokenLabel="Stop the chew timer"
+          onPress={() => timers.stop('chew')}
+        />
+      )}
       {session && (
         <>
           <Text variant="heading" centred>
@@ -62,31 +72,21 @@ function ChewTimer(): ReactElement {
           </Text>
         </>
       )}
-      <Columns>
-        <Button label="Take a bite" onPress={() => timers.start('chew')} />
-        {session && (
-          <Button
-            variant="destructive"
-            label="Stop"
-            spokenLabel="Stop the chew timer"
-            onPress={() => timers.stop('chew')}
-          />
-        )}
-      </Columns>
     </TimerCard>
   );
 }
 
 export function TimersScreen(): ReactElement {
-  const caveat =
-    useAlertPermission() === 'denied'
-      ? 'Notifications are off, so the meal timer alerts you only while the app is open. Turning on a reminder in the Guide allows them.'
-      : alertsCaveat;
+  const { permission } = useAlertStatus();
   return (
     <Screen title="Timers">
       <MealTimer />
       <ChewTimer />
-      <Notice message={caveat} />
+      {permission === 'denied' ? (
+        <Notice message="Notifications are off, so the meal timer alerts you only while the app is open. Turning on a reminder in the Guide allows them." />
+      ) : (
+        <AlertCaveatNotice />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Vibration } from 'react-native';
 import { useDialog } from '../../components/Dialog';
+import { useClosingWarning } from '../../hooks/useClosingWarning';
 import { useServices } from '../../hooks/useServices';
 import { useCountdown, useTimer } from '../../hooks/useTimer';
 
@@ -8,10 +9,9 @@ import { useCountdown, useTimer } from '../../hooks/useTimer';
 export function useMealTimerAlert(): void {
   const { timers } = useServices();
   const ask = useDialog();
-  const hasEnded = useCountdown(
-    useTimer('meal').session,
-    seconds => seconds === 0,
-  );
+  const { session } = useTimer('meal');
+  useClosingWarning(session !== null);
+  const hasEnded = useCountdown(session, seconds => seconds === 0);
   useEffect(() => {
     if (hasEnded) {
       Vibration.vibrate();

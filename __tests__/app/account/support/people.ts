@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Credentials } from '../../../../src/account/signIn';
-import { saveIntakeEntry } from '../../../../src/data/intake';
+import { intakeEntries } from '../../../../src/data/intake';
 import type { Records } from '../../../../src/data/records';
 import { TestPhone } from './testPhone';
 
@@ -26,7 +26,7 @@ export function credentials({ email, password }: Person): Credentials {
 }
 
 export function logNote(records: Records, note: string) {
-  return saveIntakeEntry(records, {
+  return intakeEntries.save(records, {
     id: randomUUID(),
     at: Date.now(),
     type: 'food',

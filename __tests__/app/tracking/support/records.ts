@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { saveIntakeEntry } from '../../../../src/data/intake';
+import { intakeEntries } from '../../../../src/data/intake';
 import { saveMeasurement } from '../../../../src/data/measurements';
 import { openRecords, type Records } from '../../../../src/data/records';
 import {
@@ -31,7 +31,7 @@ export function log(records: Records, at: string, typed: Partial<IntakeInput>) {
   const instant = new Date(at).getTime();
   const blank = blankIntakeInput(typed.amountMl ? 'water' : 'food', instant);
   const entry = intakeRule(instant).parse({ ...blank, ...typed });
-  return saveIntakeEntry(records, { ...entry, id: randomUUID() });
+  return intakeEntries.save(records, { ...entry, id: randomUUID() });
 }
 
 export const protein = (proteinG: string) => ({

@@ -27,6 +27,8 @@ export const recordsMigrations: Migrations = [
       heightCm REAL,
       note TEXT
     )`,
+    // Thinning reads every weight, and need not read the notes with them.
+    'CREATE INDEX bodyByDate ON measurements (date, weightKg, heightCm)',
     `CREATE TABLE intakeEntries (
       id TEXT PRIMARY KEY NOT NULL,
       at INTEGER NOT NULL,
@@ -91,9 +93,5 @@ export const recordsMigrations: Migrations = [
       hospital TEXT,
       notes TEXT
     )`,
-  ],
-  [
-    // Thinning reads every weight, and need not read the notes with them.
-    'CREATE INDEX bodyByDate ON measurements (date, weightKg, heightCm)',
   ],
 ];

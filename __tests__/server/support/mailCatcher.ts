@@ -21,11 +21,12 @@ export async function startMailCatcher() {
     closeTimeout: 100,
     onRcptTo: ({ address }, _session, done) =>
       done(address.startsWith('bounce') ? new Error(`No ${address}`) : null),
-    async onData(stream, { envelope }, done) {
-      const { from, subject = '', text = '' } = await simpleParser(stream);
+    onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      mails.push({ recipients, from: from?.text ?? '', subject, text });
-      done();
+      simpleParser(stream).then(({ from, subject = '', text = '' }) => {
+        mails.push({ recipients, from: from?.text ?? '', subject, text });
+        done();
+      }, done);
     },
   });
   // Tests kill servers in the middle of a mail.

@@ -1,6 +1,5 @@
 import { daysBetween, shiftDay, type Day, type DayRange } from '../domain/days';
-import type { Measurement } from '../domain/entities';
-import { measurements } from './measurements';
+import type { BodyPoint } from '../domain/entities';
 import type { Records } from './records';
 
 /** The chart library makes several views for each point. */
@@ -47,7 +46,7 @@ function thinning(first: Day, last: Day): string {
 export async function graphMeasurements(
   records: Records,
   range: DayRange | null,
-): Promise<Measurement[]> {
+): Promise<BodyPoint[]> {
   const bounds = [range?.from ?? '0000', range?.to ?? '9999'];
   const rows = `FROM measurements WHERE ${IN_RANGE}`;
   const [{ count, first, last }] = await records.select<{
@@ -61,5 +60,10 @@ export async function graphMeasurements(
     bounds,
   );
   const wanted = count > MOST_GRAPH_POINTS ? thinning(first, last) : IN_RANGE;
-  return measurements.select(records, `WHERE ${wanted} ORDER BY date`, bounds);
+  // From the index alone: in the table, each point lies on a page of its own.
+  return records.select<BodyPoint>(
+    `SELECT date, weightKg, heightCm FROM measurements INDEXED BY bodyByDate
+    WHERE ${wanted} ORDER BY date`,
+    bounds,
+  );
 }

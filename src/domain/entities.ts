@@ -35,6 +35,9 @@ export interface Measurement {
   note: string | null;
 }
 
+/** As much of a measurement as a graph needs. */
+export type BodyPoint = Pick<Measurement, 'date' | 'weightKg' | 'heightCm'>;
+
 export interface Nutrition {
   calories: number;
   proteinG: number;

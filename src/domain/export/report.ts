@@ -4,6 +4,7 @@ import { DISCLAIMER } from '../disclaimer';
 import type {
   DailyTotals,
   GuideItem,
+  BodyPoint,
   Measurement,
   Settings,
 } from '../entities';
@@ -29,7 +30,7 @@ export interface Report {
   /** All the records of that kind at once. */
   addUndated<Kind extends UndatedKind>(kind: Kind, all: RecordOf[Kind][]): void;
   /** `graphed` holds the first and the last weight, and those worth drawing. */
-  toHtml(graphed: Measurement[]): string;
+  toHtml(graphed: BodyPoint[]): string;
 }
 
 /** The converter's web view runs scripts; this page may run and load nothing. */

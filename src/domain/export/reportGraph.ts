@@ -5,7 +5,7 @@ import {
   type Day,
   type DayRange,
 } from '../days';
-import type { Measurement, UnitSystem } from '../entities';
+import type { BodyPoint, UnitSystem } from '../entities';
 import { axisFor, shareOfAxis, shareOfRange } from '../graph';
 import { formatNumber } from '../numbers';
 import { fromKg, weightUnit } from '../units';
@@ -24,7 +24,7 @@ function labelledDays({ from, to }: DayRange): Day[] {
 
 /** Weight against time as inline SVG, with points in proportion to their dates. */
 export function weightGraph(
-  oldestFirst: Measurement[],
+  oldestFirst: BodyPoint[],
   units: UnitSystem,
 ): string {
   if (oldestFirst.length === 0) {

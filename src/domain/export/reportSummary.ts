@@ -1,6 +1,6 @@
 import { bmiOf, formatBmi } from '../bmi';
 import { formatDay } from '../days';
-import type { DailyTotals, Goals, Measurement, UnitSystem } from '../entities';
+import type { DailyTotals, Goals, BodyPoint, UnitSystem } from '../entities';
 import { formatTenths, roundTo } from '../numbers';
 import { formatAmount, nutrients, type Nutrient } from '../nutrients';
 import { formatWeight, fromKg, weightUnit } from '../units';
@@ -23,7 +23,7 @@ function tile(label: string, weight: string, bmi: string): string {
 
 /** The first weight, the latest, and the change between them. */
 export function weightSummary(
-  oldestFirst: Measurement[],
+  oldestFirst: BodyPoint[],
   units: UnitSystem,
 ): string {
   if (oldestFirst.length === 0) {
@@ -31,7 +31,7 @@ export function weightSummary(
   }
   const first = oldestFirst[0];
   const last = oldestFirst[oldestFirst.length - 1];
-  const tileOf = (label: string, measurement: Measurement): string =>
+  const tileOf = (label: string, measurement: BodyPoint): string =>
     tile(
       `${label}, ${formatDay(measurement.date)}`,
       formatWeight(measurement.weightKg, units),

@@ -8,7 +8,7 @@ import { graphMeasurements } from '../../data/measurementGraph';
 import type { Records } from '../../data/records';
 import { bmiOf } from '../../domain/bmi';
 import type { DayRange } from '../../domain/days';
-import type { Measurement, UnitSystem } from '../../domain/entities';
+import type { BodyPoint, UnitSystem } from '../../domain/entities';
 import { periodNames, rangeOf } from '../../domain/graph';
 import { formatTenths } from '../../domain/numbers';
 import { fromKg, weightUnit } from '../../domain/units';
@@ -22,7 +22,7 @@ const periods = { ...periodNames, all: 'All' } as const;
 async function readGraph(
   records: Records,
   range: DayRange | null,
-): Promise<{ points: Measurement[]; range: DayRange } | null> {
+): Promise<{ points: BodyPoint[]; range: DayRange } | null> {
   const points = await graphMeasurements(records, range);
   if (points.length === 0) {
     return null;
@@ -31,7 +31,7 @@ async function readGraph(
   return { points, range: range ?? all };
 }
 
-function seriesOf(points: Measurement[], units: UnitSystem): Series[] {
+function seriesOf(points: BodyPoint[], units: UnitSystem): Series[] {
   const weight: Series = {
     name: 'Weight',
     tone: 'figure',

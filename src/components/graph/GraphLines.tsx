@@ -18,7 +18,8 @@ interface Props {
   breaks: number[];
 }
 
-const MOST_DOTS = 31;
+/** Any more would run together, and each is a view of its own. */
+const MOST_DOTS = 14;
 /** The library cuts off a dot on its zero line, so that lies a little lower. */
 const FOOTROOM = 5;
 /** It keeps this much room above its highest value, */
@@ -72,6 +73,8 @@ export function GraphLines({
         yAxisThickness={0}
         xAxisThickness={0}
         yAxisExtraHeight={LIFT}
+        // It runs its entry animations, frame by frame, even when none shows.
+        animationDuration={0}
         hideAxesAndRules
         disableScroll
       />

@@ -43,6 +43,7 @@ function ChewTimer(): ReactElement {
   const { session } = useTimer('chew');
   const isChewed = useCountdown(session, seconds => seconds === 0);
   useAnnouncement(isChewed ? CHEWED : null);
+  const cue = session ? 'Keep chewing' : 'Tap at each bite';
   const wasChewed = useRef(isChewed);
   useEffect(() => {
     if (isChewed && !wasChewed.current) {
@@ -53,6 +54,13 @@ function ChewTimer(): ReactElement {
 
   return (
     <TimerCard kind="chew" icon={Utensils} title="Chewing">
+      {/* Always there, so that the button below stays under the thumb. */}
+      <Text variant="heading" centred>
+        {session ? `Bite ${session.bites}` : 'No bites yet'}
+      </Text>
+      <Text role="status" tone={isChewed ? 'highlight' : 'muted'} centred>
+        {isChewed ? CHEWED : cue}
+      </Text>
       <Button label="Take a bite" onPress={() => timers.start('chew')} />
       {session && (
         <Button
@@ -61,16 +69,6 @@ function ChewTimer(): ReactElement {
           spokenLabel="Stop the chew timer"
           onPress={() => timers.stop('chew')}
         />
-      )}
-      {session && (
-        <>
-          <Text variant="heading" centred>
-            {`Bite ${session.bites}`}
-          </Text>
-          <Text role="status" tone={isChewed ? 'highlight' : 'muted'} centred>
-            {isChewed ? CHEWED : 'Keep chewing'}
-          </Text>
-        </>
       )}
     </TimerCard>
   );

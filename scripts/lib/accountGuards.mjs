@@ -50,7 +50,7 @@ export const accountGuards = [
     code: 'await closeSession(context);',
     broken:
       "await noteDeletionEvent(context, accountId, 'serverDeleted'); await closeSession(context);",
-    tests: matrix('deletion', 'normal', 'throw'),
+    tests: ['deletion', 'accepts no save'],
   },
   {
     name: "A stranger's 204 is not the server's word",

@@ -259,3 +259,18 @@ it('erases no record whose save succeeded while account_gone was handled', async
   await phone.account.resume();
   await expect(lateSave).rejects.toThrow('closed');
 });
+
+it('accepts no save once the server has deleted the account', async () => {
+  const { phone } = await afterFailedDeletion('offline');
+  const { records } = phone.session;
+  let lateSave: Promise<void> | undefined;
+  phone.steps.add(step => {
+    const last = phone.server.requests.at(-1);
+    if (last?.reply?.status === 204 && step.startsWith('device.db')) {
+      lateSave ??= logNote(records, 'logged-late');
+      lateSave.catch(() => {});
+    }
+  });
+  await phone.account.deleteAccount('DELETE');
+  await expect(lateSave).rejects.toThrow('closed');
+});

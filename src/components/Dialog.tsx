@@ -76,7 +76,7 @@ function Dialog({
   title,
   message,
   choices = {},
-  dismissLabel = 'Cancel',
+  dismissLabel = Object.keys(choices).length > 0 ? 'Cancel' : 'OK',
   answer,
 }: OpenQuestion): ReactElement {
   const styles = useStyles();

@@ -26,7 +26,7 @@ export function useConfirmedDelete(): (deletion: Deletion) => Promise<boolean> {
         return true;
       } catch (error) {
         const message = explain(error, 'The cause');
-        await ask({ title: 'Not deleted', message, dismissLabel: 'OK' });
+        await ask({ title: 'Not deleted', message });
         return false;
       }
     },

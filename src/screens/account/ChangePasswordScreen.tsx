@@ -25,7 +25,6 @@ export function ChangePasswordScreen({
     await ask({
       title: 'Password changed',
       message: 'Any other phone signed in to this account is now signed out.',
-      dismissLabel: 'OK',
     });
     navigation.goBack();
   };

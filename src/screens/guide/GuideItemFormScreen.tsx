@@ -37,7 +37,6 @@ function GuideItemForm({ stored }: { stored?: GuideItem }): ReactElement {
           title: 'Saved, but no reminder is set',
           message:
             "The phone didn't accept the reminder. The app will try again each time you open it.",
-          dismissLabel: 'OK',
         });
       }
     },

@@ -41,7 +41,6 @@ export function Preferences(): ReactElement {
       ask({
         title: 'Not saved',
         message: explain(error, 'The cause'),
-        dismissLabel: 'OK',
       }),
     );
   };

@@ -19,7 +19,6 @@ export function useMealTimerAlert(): void {
       ask({
         title: 'Meal timer finished',
         message: 'The time that you set is up.',
-        dismissLabel: 'OK',
       }).then(() => timers.stop('meal'));
     }
   }, [hasEnded, ask, timers]);

@@ -5,6 +5,7 @@ import {
   button,
   createAccount,
   field,
+  deleteAccountOn,
   fill,
   heading,
   join,
@@ -113,10 +114,10 @@ test('a mailed link resets the password and signs the first phone out', async ({
   await tap(other, 'Forgot password?');
   await tap(other, 'Send reset link');
   await expect(text(other, 'Check your email')).toBeVisible();
-  await other.goto((await mailbox.take(email)).links[0]);
+  await other.goto((await mailbox.nextResetLink(email)).href);
   await other.getByLabel('New password').fill('a brand new phrase');
   await other.getByRole('button').click();
-  await mailbox.take(email, /changed/i);
+  await mailbox.next(email, /changed/i);
 
   await other.goto('/');
   await signIn(other, email, 'a brand new phrase');
@@ -273,12 +274,7 @@ test('records outlive an account deleted elsewhere, and a new account keeps them
 }) => {
   const email = await start(page);
   await logWeight(page, { Weight: '100' });
-  const other = await newDevice();
-  await other.goto('/');
-  await signIn(other, email);
-  await tap(other, 'Skip');
-  await askToDeleteAccount(other);
-  await expect(button(other, 'Sign in')).toBeVisible();
+  await deleteAccountOn(await newDevice(), email);
 
   await resume(page);
   await expect(text(page, /no longer exists on our server/)).toBeVisible();

@@ -14,12 +14,12 @@ import {
   askToDeleteAccount,
   button,
   choose,
+  deleteAccountOn,
   fill,
   heading,
   logWeight,
   openFromMore,
   resume,
-  signIn,
   start,
   tap,
   text,
@@ -205,12 +205,7 @@ test('Welcome exports the records of an account deleted elsewhere, given its ema
 }) => {
   const email = await start(page);
   await logWeight(page, { Weight: '100' });
-  const other = await newDevice();
-  await other.goto('/');
-  await signIn(other, email);
-  await tap(other, 'Skip');
-  await askToDeleteAccount(other);
-  await expect(button(other, 'Sign in')).toBeVisible();
+  await deleteAccountOn(await newDevice(), email);
 
   await resume(page);
   await tap(page, /^Export records of/);

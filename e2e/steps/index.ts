@@ -108,6 +108,15 @@ export async function askToDeleteAccount(page: Page) {
   await tap(page, 'Delete account');
 }
 
+/** Signs in on a phone that is new to the account, and deletes it there. */
+export async function deleteAccountOn(page: Page, email: string) {
+  await page.goto('/');
+  await signIn(page, email);
+  await tap(page, 'Skip');
+  await askToDeleteAccount(page);
+  await expect(button(page, 'Sign in')).toBeVisible();
+}
+
 /** As when a phone comes back to the app. */
 export const resume = (page: Page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

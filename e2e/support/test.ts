@@ -5,7 +5,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { startMailbox, type Mailbox } from './mailbox';
+import { startMailCatcher } from '../../__tests__/server/support/mailCatcher';
 import { newClientHeaders, startServer, type RunningServer } from './server';
 
 interface TestFixtures {
@@ -17,7 +17,7 @@ interface TestFixtures {
 
 /** Shared by the tests of one worker, so each test needs its own emails. */
 interface WorkerFixtures {
-  mailbox: Mailbox;
+  mailbox: Awaited<ReturnType<typeof startMailCatcher>>;
   server: RunningServer;
 }
 
@@ -37,9 +37,9 @@ async function collectErrors(context: BrowserContext, errors: string[]) {
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   mailbox: [
     async ({}, provide) => {
-      const mailbox = await startMailbox();
+      const mailbox = await startMailCatcher();
       await provide(mailbox);
-      await mailbox.stop();
+      await mailbox.close();
     },
     { scope: 'worker' },
   ],
@@ -47,7 +47,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   server: [
     async ({ mailbox }, provide) => {
       const server = await startServer({
-        env: { SMTP_URL: mailbox.url, MAIL_FROM: 'tracker@example.org' },
+        env: {
+          SMTP_URL: `smtp://127.0.0.1:${mailbox.port}`,
+          MAIL_FROM: 'tracker@example.org',
+        },
       });
       await provide(server);
       await server.stop();
